@@ -1,0 +1,1 @@
+//! The Ciranda API and realtime server.

@@ -1,0 +1,40 @@
+import { createSecureDeviceKeyStore } from '@/platform/device-key-store';
+import type { DeviceDescription, Platform } from '@/platform/platform';
+
+import {
+  createMemoryAppState,
+  createMemoryClipboard,
+  createMemoryContacts,
+  createMemoryLinks,
+  createMemoryNetwork,
+  createMemoryNotifications,
+} from './memory-capabilities';
+import {
+  createMemoryKeyValueStore,
+  createMemorySecureStore,
+} from './memory-stores';
+import { createScriptedPermissions } from './scripted-permissions';
+
+export type MemoryPlatform = ReturnType<typeof createMemoryPlatform>;
+
+/** A phone for Jest and Node. The return type is inferred so that it keeps each stand-in's controls. */
+export function createMemoryPlatform(
+  device: DeviceDescription = { type: 'android', name: 'Test phone' },
+) {
+  const secureStore = createMemorySecureStore();
+
+  return {
+    device,
+    appState: createMemoryAppState(),
+    clipboard: createMemoryClipboard(),
+    contacts: createMemoryContacts(),
+    deviceKeyStore: createSecureDeviceKeyStore(secureStore),
+    haptics: { play: () => undefined },
+    keyValueStore: createMemoryKeyValueStore(),
+    links: createMemoryLinks(),
+    network: createMemoryNetwork(),
+    notifications: createMemoryNotifications(),
+    permissions: createScriptedPermissions(new Map()),
+    secureStore,
+  } satisfies Platform;
+}

@@ -1,0 +1,17 @@
+import * as Linking from 'expo-linking';
+
+import type { Links } from '../links';
+
+export const nativeLinks: Links = {
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+  openSettings: () => Linking.openSettings(),
+  getInitialUrl: () => Linking.getInitialURL(),
+  onUrl(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      listener(url);
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,43 @@
+import { setStringAsync } from 'expo-clipboard';
+import { modelName } from 'expo-device';
+import { Platform as ReactNativePlatform } from 'react-native';
+
+import { createSecureDeviceKeyStore } from '../device-key-store';
+import type { DeviceDescription, Platform } from '../platform';
+import { createNativeAppState } from './app-state';
+import { nativeContacts } from './contacts';
+import { nativeHaptics } from './haptics';
+import { nativeKeyValueStore } from './key-value-store';
+import { nativeLinks } from './links';
+import { createNativeNetwork } from './network';
+import { nativeNotifications } from './notifications';
+import { nativePermissions } from './permissions';
+import { nativeSecureStore } from './secure-store';
+
+function describeDevice(): DeviceDescription {
+  if (ReactNativePlatform.OS === 'ios') {
+    return { type: 'ios', name: modelName ?? 'iPhone' };
+  }
+  return { type: 'android', name: modelName ?? 'Android' };
+}
+
+export function createNativePlatform(): Platform {
+  return {
+    device: describeDevice(),
+    appState: createNativeAppState(),
+    clipboard: {
+      async copyText(text) {
+        await setStringAsync(text);
+      },
+    },
+    contacts: nativeContacts,
+    deviceKeyStore: createSecureDeviceKeyStore(nativeSecureStore),
+    haptics: nativeHaptics,
+    keyValueStore: nativeKeyValueStore,
+    links: nativeLinks,
+    network: createNativeNetwork(),
+    notifications: nativeNotifications,
+    permissions: nativePermissions,
+    secureStore: nativeSecureStore,
+  };
+}

@@ -1,0 +1,37 @@
+import {
+  addNotificationResponseReceivedListener,
+  addPushTokenListener,
+  clearLastNotificationResponse,
+  getDevicePushTokenAsync,
+  getLastNotificationResponse,
+  type NotificationResponse,
+} from 'expo-notifications';
+
+import type { NotificationData, Notifications } from '../notifications';
+
+/** Clears the response, which expo-notifications would report again at the next read. */
+function consumeResponse(response: NotificationResponse): NotificationData {
+  clearLastNotificationResponse();
+  return response.notification.request.content.data ?? {};
+}
+
+export const nativeNotifications: Notifications = {
+  async getPushToken() {
+    const { data } = await getDevicePushTokenAsync();
+    return data;
+  },
+  onPushTokenChange(listener) {
+    const subscription = addPushTokenListener(({ data }) => listener(data));
+    return () => subscription.remove();
+  },
+  takeLaunchTap() {
+    const response = getLastNotificationResponse();
+    return response && consumeResponse(response);
+  },
+  onTap(listener) {
+    const subscription = addNotificationResponseReceivedListener((response) => {
+      listener(consumeResponse(response));
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,30 @@
+import type { Platform } from '../platform';
+import { createWebAppState } from './app-state';
+import { getBrowserName } from './browser-name';
+import {
+  createWebDeviceKeyStore,
+  createWebKeyValueStore,
+  createWebSecureStore,
+} from './indexed-db-stores';
+import { webLinks } from './links';
+import { createWebNetwork } from './network';
+import { webNotifications } from './notifications';
+import { webPermissions } from './permissions';
+
+export function createWebPlatform(): Platform {
+  return {
+    device: { type: 'desktop', name: getBrowserName(navigator.userAgent) },
+    appState: createWebAppState(),
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    // A desktop browser has no address book and no haptics.
+    contacts: { listContacts: async () => [] },
+    deviceKeyStore: createWebDeviceKeyStore(),
+    haptics: { play: () => undefined },
+    keyValueStore: createWebKeyValueStore('ciranda-data'),
+    links: webLinks,
+    network: createWebNetwork(),
+    notifications: webNotifications,
+    permissions: webPermissions,
+    secureStore: createWebSecureStore(),
+  };
+}

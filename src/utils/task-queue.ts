@@ -1,0 +1,14 @@
+export type EnqueueTask = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A failure rejects only its own promise. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = Promise.allSettled([result]);
+    return result;
+  };
+}

@@ -1,0 +1,5 @@
+export async function readBlob(objectUrl: string): Promise<Blob> {
+  const response = await fetch(objectUrl);
+
+  return response.blob();
+}

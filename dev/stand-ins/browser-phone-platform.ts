@@ -2,6 +2,7 @@ import { createSecureDeviceKeyStore } from '@/platform/device-key-store';
 import type { Platform } from '@/platform/platform';
 import type { SecureStore } from '@/platform/secure-store';
 import { createWebKeyValueStore } from '@/platform/web/indexed-db-stores';
+import { createWebMedia } from '@/platform/web/media';
 import { createWebPlatform } from '@/platform/web/web-platform';
 
 import { createMemoryNotifications } from './memory-capabilities';
@@ -48,6 +49,7 @@ export function createBrowserPhonePlatform(): Platform {
       ...webPlatform.links,
       openSettings: async () => presets.set('settings-opened', 'true'),
     },
+    media: createWebMedia('ciranda-browser-phone'),
     notifications: createMemoryNotifications(),
     permissions: createScriptedPermissions(presets),
     secureStore,

@@ -9,6 +9,7 @@ import {
   createMemoryNetwork,
   createMemoryNotifications,
 } from './memory-capabilities';
+import { createMemoryMedia } from './memory-media';
 import {
   createMemoryKeyValueStore,
   createMemorySecureStore,
@@ -32,6 +33,7 @@ export function createMemoryPlatform(
     haptics: { play: () => undefined },
     keyValueStore: createMemoryKeyValueStore(),
     links: createMemoryLinks(),
+    media: createMemoryMedia(),
     network: createMemoryNetwork(),
     notifications: createMemoryNotifications(),
     permissions: createScriptedPermissions(new Map()),

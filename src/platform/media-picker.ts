@@ -1,7 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
 import { MAX_VIDEO_DURATION_SECONDS } from '@/config/media';
-import type { MediaPicker, PickedMedia } from '@/platform/media';
+import type { MediaPicker, PickedMedia } from './media';
 
 // Any other value makes the Android picker re-encode a GIF as a still image.
 const ORIGINAL_FILE_OPTIONS = { quality: 1, allowsEditing: false };

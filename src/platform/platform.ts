@@ -5,6 +5,7 @@ import type { DeviceKeyStore } from './device-key-store';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
 import type { Links } from './links';
+import type { MediaPlatform } from './media';
 import type { NetworkMonitor } from './network';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
@@ -26,6 +27,7 @@ export interface Platform {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   links: Links;
+  media: MediaPlatform;
   network: NetworkMonitor;
   notifications: Notifications;
   permissions: Permissions;

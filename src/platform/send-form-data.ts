@@ -1,4 +1,4 @@
-import type { FormUpload } from '@/platform/media';
+import type { FormUpload } from './media';
 
 /** Posts `form` with XMLHttpRequest, because `fetch` reports no upload progress. */
 export function sendFormData(

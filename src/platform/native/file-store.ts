@@ -1,6 +1,6 @@
 import { type Directory, File } from 'expo-file-system';
 
-import type { FileStore } from '@/platform/media';
+import type { FileStore } from '../media';
 
 const PARTIAL_FILE_SUFFIX = '.partial';
 

@@ -9,7 +9,7 @@ import {
 } from 'react-native-compressor';
 
 import { JPEG_QUALITY, MAX_VIDEO_EDGE_PX } from '@/config/media';
-import type { EncodedImage, MediaEncoder } from '@/platform/media';
+import type { EncodedImage, MediaEncoder } from '../media';
 import { fitImageSize } from '@/utils/image-size';
 
 /** The manipulator applies the EXIF orientation and writes pixels only. */

@@ -1,15 +1,24 @@
 import { Directory, Paths } from 'expo-file-system';
 
-import type { FormUpload, MediaPlatform } from '@/platform/media';
-import { mediaPicker } from '@/platform/media-picker';
-import { createNativeFileStore } from '@/platform/native/file-store';
-import { nativeMediaEncoder } from '@/platform/native/media-encoder';
-import { createFormData, sendFormData } from '@/platform/send-form-data';
+import type { FormUpload, MediaPlatform } from '../media';
+import { mediaPicker } from '../media-picker';
+import { createNativeFileStore } from './file-store';
+import { nativeMediaEncoder } from './media-encoder';
+import { createFormData, sendFormData } from '../send-form-data';
+
+declare global {
+  interface FormData {
+    /** React Native's XMLHttpRequest reads such a part from disk in native code. */
+    append(
+      name: string,
+      file: { uri: string; name: string; type: string },
+    ): void;
+  }
+}
 
 function uploadForm(upload: FormUpload): Promise<Response> {
   const form = createFormData(upload.fields);
   for (const { fieldName, uri, mimeType } of upload.files) {
-    // React Native's XMLHttpRequest reads such a part from disk in native code.
     form.append(fieldName, { uri, name: fieldName, type: mimeType });
   }
 

@@ -9,6 +9,7 @@ import { nativeContacts } from './contacts';
 import { nativeHaptics } from './haptics';
 import { nativeKeyValueStore } from './key-value-store';
 import { nativeLinks } from './links';
+import { createNativeMedia } from './media';
 import { createNativeNetwork } from './network';
 import { nativeNotifications } from './notifications';
 import { nativePermissions } from './permissions';
@@ -35,6 +36,7 @@ export function createNativePlatform(): Platform {
     haptics: nativeHaptics,
     keyValueStore: nativeKeyValueStore,
     links: nativeLinks,
+    media: createNativeMedia(),
     network: createNativeNetwork(),
     notifications: nativeNotifications,
     permissions: nativePermissions,

@@ -1,7 +1,7 @@
 import { createStore, delMany, get, set, values } from 'idb-keyval';
 
-import type { FileStore } from '@/platform/media';
-import { readBlob } from '@/platform/web/read-blob';
+import type { FileStore } from '../media';
+import { readBlob } from './read-blob';
 
 /** Keeps files in IndexedDB, where the browser stores their contents on disk. */
 export function createWebFileStore(databaseName: string): FileStore {

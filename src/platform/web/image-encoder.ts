@@ -2,8 +2,8 @@ import { rgbaToThumbHash } from 'thumbhash';
 
 import { JPEG_QUALITY, MIME_TYPES } from '@/config/media';
 import { encodeBase64 } from '@/crypto/encoding';
-import type { EncodedImage } from '@/platform/media';
-import { readBlob } from '@/platform/web/read-blob';
+import type { EncodedImage } from '../media';
+import { readBlob } from './read-blob';
 import { fitImageSize, type ImageSizeLimit } from '@/utils/image-size';
 
 const THUMBHASH_INPUT_LIMIT: ImageSizeLimit = {

@@ -1,12 +1,12 @@
 import { THUMBNAIL_SIZE_LIMIT } from '@/config/media';
-import type { MediaEncoder } from '@/platform/media';
-import { createPlaceholder, encodeJpeg } from '@/platform/web/image-encoder';
-import { readBlob } from '@/platform/web/read-blob';
+import type { MediaEncoder } from '../media';
+import { createPlaceholder, encodeJpeg } from './image-encoder';
+import { readBlob } from './read-blob';
 import {
   encodeVideo,
   extractVideoFrame,
   readVideoMetadata,
-} from '@/platform/web/video-encoder';
+} from './video-encoder';
 
 /** Temporary files are object URLs. */
 export const webMediaEncoder: MediaEncoder = {

@@ -1,9 +1,9 @@
-import type { FormUpload, MediaPlatform } from '@/platform/media';
-import { mediaPicker } from '@/platform/media-picker';
-import { createFormData, sendFormData } from '@/platform/send-form-data';
-import { createWebFileStore } from '@/platform/web/file-store';
-import { webMediaEncoder } from '@/platform/web/media-encoder';
-import { readBlob } from '@/platform/web/read-blob';
+import type { FormUpload, MediaPlatform } from '../media';
+import { mediaPicker } from '../media-picker';
+import { createFormData, sendFormData } from '../send-form-data';
+import { createWebFileStore } from './file-store';
+import { webMediaEncoder } from './media-encoder';
+import { readBlob } from './read-blob';
 
 async function uploadForm(upload: FormUpload): Promise<Response> {
   const form = createFormData(upload.fields);
@@ -14,12 +14,12 @@ async function uploadForm(upload: FormUpload): Promise<Response> {
   return sendFormData(form, upload);
 }
 
-export function createWebMedia(): MediaPlatform {
+export function createWebMedia(databasePrefix: string): MediaPlatform {
   return {
     picker: mediaPicker,
     encoder: webMediaEncoder,
-    stagingStore: createWebFileStore('ciranda-staged-media'),
-    cacheStore: createWebFileStore('ciranda-media-cache'),
+    stagingStore: createWebFileStore(`${databasePrefix}-staged-media`),
+    cacheStore: createWebFileStore(`${databasePrefix}-media-cache`),
     uploadForm,
   };
 }

@@ -15,7 +15,7 @@ import {
 } from 'mediabunny';
 
 import { MAX_VIDEO_EDGE_PX, MIME_TYPES } from '@/config/media';
-import { readBlob } from '@/platform/web/read-blob';
+import { readBlob } from './read-blob';
 import { fitImageSize, type ImageSize } from '@/utils/image-size';
 
 async function openVideo(

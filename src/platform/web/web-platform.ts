@@ -7,6 +7,7 @@ import {
   createWebSecureStore,
 } from './indexed-db-stores';
 import { webLinks } from './links';
+import { createWebMedia } from './media';
 import { createWebNetwork } from './network';
 import { webNotifications } from './notifications';
 import { webPermissions } from './permissions';
@@ -22,6 +23,7 @@ export function createWebPlatform(): Platform {
     haptics: { play: () => undefined },
     keyValueStore: createWebKeyValueStore('ciranda-data'),
     links: webLinks,
+    media: createWebMedia('ciranda'),
     network: createWebNetwork(),
     notifications: webNotifications,
     permissions: webPermissions,

@@ -1,8 +1,8 @@
 import type { Bytes } from '@/crypto/encoding';
 import type { FileStore } from '@/platform/media';
-import { getFileExtension } from '@/services/media/file-extension';
-import type { MediaStaging } from '@/services/media/media-staging';
-import type { RemoteMediaSource, StagedFile } from '@/services/media/types';
+import { getFileExtension } from './file-extension';
+import type { MediaStaging } from './media-staging';
+import type { RemoteMediaSource, StagedFile } from './types';
 
 const GROUP_SEPARATOR = '~';
 

@@ -13,10 +13,10 @@ import {
   hasGifSignature,
   readGifSize,
   stripGifMetadata,
-} from '@/services/media/gif';
-import { MediaError } from '@/services/media/media-error';
-import type { MediaStaging } from '@/services/media/media-staging';
-import type { PreparedMedia } from '@/services/media/types';
+} from './gif';
+import { MediaError } from './media-error';
+import type { MediaStaging } from './media-staging';
+import type { PreparedMedia } from './types';
 import type { ImageSize, ImageSizeLimit } from '@/utils/image-size';
 
 export interface ConversionContext {

@@ -1,4 +1,4 @@
-import type { MediaItem, PreparedMedia } from '@/services/media/types';
+import type { MediaItem, PreparedMedia } from './types';
 
 export function toStagedMediaItem(media: PreparedMedia): MediaItem {
   return {

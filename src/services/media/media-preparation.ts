@@ -4,10 +4,11 @@ import {
   type ConvertedMedia,
   convertMedia,
   convertPhoto,
-} from '@/services/media/media-conversion';
-import { MediaError } from '@/services/media/media-error';
-import type { MediaStaging } from '@/services/media/media-staging';
-import type { PreparedMedia } from '@/services/media/types';
+} from './media-conversion';
+import { MediaError } from './media-error';
+import type { MediaStaging } from './media-staging';
+import type { PreparedMedia } from './types';
+import { createTaskQueue } from '@/utils/task-queue';
 
 /** Both methods delete the picked file, and reject with a `MediaError`. */
 export interface MediaPreparation {
@@ -22,7 +23,8 @@ export function createMediaPreparation(
   encoder: MediaEncoder,
   staging: MediaStaging,
 ): MediaPreparation {
-  let previousConversion: Promise<unknown> = Promise.resolve();
+  // One conversion at a time: nine decoded photos do not fit in a phone's memory.
+  const enqueueTask = createTaskQueue();
 
   async function runConversion(
     picked: PickedMedia,
@@ -48,29 +50,19 @@ export function createMediaPreparation(
     }
   }
 
-  /** Runs one conversion at a time: nine decoded photos do not fit in a phone's memory. */
-  function enqueueConversion(
-    picked: PickedMedia,
-    convert: Convert,
-  ): Promise<PreparedMedia> {
-    const conversion = previousConversion.then(() =>
-      runConversion(picked, convert),
-    );
-    previousConversion = Promise.allSettled([conversion]);
-
-    return conversion;
-  }
-
   return {
-    prepareMedia: (picked) =>
-      enqueueConversion(picked, (context) => convertMedia(context, picked)),
+    prepareMedia(picked) {
+      const convert: Convert = (context) => convertMedia(context, picked);
 
-    preparePhoto: (picked, maxEdgePx) =>
-      enqueueConversion(picked, (context) =>
-        convertPhoto(context, picked.uri, {
-          maxEdgePx,
-          maxPixelCount: Infinity,
-        }),
-      ),
+      return enqueueTask(() => runConversion(picked, convert));
+    },
+
+    preparePhoto(picked, maxEdgePx) {
+      const limit = { maxEdgePx, maxPixelCount: Infinity };
+      const convert: Convert = (context) =>
+        convertPhoto(context, picked.uri, limit);
+
+      return enqueueTask(() => runConversion(picked, convert));
+    },
   };
 }

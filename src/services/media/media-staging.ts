@@ -1,8 +1,8 @@
 import type { Bytes } from '@/crypto/encoding';
 import type { FileStore } from '@/platform/media';
-import { getFileExtension } from '@/services/media/file-extension';
-import { MediaError } from '@/services/media/media-error';
-import type { StagedFile } from '@/services/media/types';
+import { getFileExtension } from './file-extension';
+import { MediaError } from './media-error';
+import type { StagedFile } from './types';
 
 /** Files between selection and upload. Whoever stages a file deletes it. */
 export interface MediaStaging {

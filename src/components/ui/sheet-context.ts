@@ -1,0 +1,16 @@
+import { createContext, type ReactNode } from 'react';
+
+export interface SheetContainerProps {
+  /** The accessibility label. */
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The desktop shell provides `dialog`. */
+export const SheetPresentationContext = createContext<'sheet' | 'dialog'>(
+  'sheet',
+);
+
+export const IsInBottomSheetContext = createContext(false);

@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ServerEvents } from '@/services/socket/socket-events';
+
+import { useAccount } from './use-account';
+
+/** Calls the latest `listener` for each `event` while the component is mounted. */
+export function useSocketEvent<Event extends keyof ServerEvents>(
+  event: Event,
+  listener: (payload: ServerEvents[Event]) => void,
+): void {
+  const { socket } = useAccount();
+  const handleEvent = useEffectEvent(listener);
+
+  useEffect(
+    () => socket.on(event, (payload) => handleEvent(payload)),
+    [event, socket],
+  );
+}

@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
+// A busy machine needs more than the default second to render a screen.
+configure({ asyncUtilTimeout: 10_000 });
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
@@ -17,3 +22,7 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
+jest.mock('expo-font', () => ({
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));

@@ -1,0 +1,18 @@
+import type { NotificationData } from '@/platform/notifications';
+
+/** The id field of a push payload and the path that it opens. The first match applies. */
+const PATHS_BY_ID_FIELD = [
+  { idField: 'conversationId', pathPrefix: 'chats' },
+  { idField: 'momentId', pathPrefix: 'moments' },
+];
+
+/** Returns the deep-link path that a tap opens, or `null` to stay on the current screen. */
+export function getNotificationPath(data: NotificationData): string | null {
+  for (const { idField, pathPrefix } of PATHS_BY_ID_FIELD) {
+    const id = data[idField];
+    if (typeof id === 'string') {
+      return `${pathPrefix}/${encodeURIComponent(id)}`;
+    }
+  }
+  return null;
+}

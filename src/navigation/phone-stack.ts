@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useSessionState } from '@/hooks/app/use-session-state';
+
+import { PhoneTabs, tabPaths } from './phone-tabs';
+
+function useIsSignedIn(): boolean {
+  return useSessionState().status === 'signed_in';
+}
+
+function useIsSignedOut(): boolean {
+  return !useIsSignedIn();
+}
+
+/** A change of session replaces the whole stack with the first screen of the other group. */
+export const phoneStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Tabs: { screen: PhoneTabs, linking: { screens: tabPaths } },
+      },
+    },
+    SignedOut: {
+      if: useIsSignedOut,
+      screens: {},
+    },
+  },
+});

@@ -1,0 +1,18 @@
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
+
+export type TabRoutes = {
+  Chats: undefined;
+  Me: undefined;
+};
+
+/** Every stack route with its parameters. Each area declares its own in `areas/`. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export interface ScreenProps<Name extends keyof RootRoutes> {
+  route: RouteProp<RootRoutes, Name>;
+}

@@ -1,0 +1,32 @@
+import type { Schemas } from '@/services/api/types';
+
+export function buildCurrentUser(
+  overrides: Partial<Schemas['Account']> = {},
+): Schemas['Account'] {
+  return {
+    id: 'user-ana',
+    username: 'ana',
+    displayName: 'Ana Souza',
+    avatarUrl: null,
+    phone: '+5511987654321',
+    email: 'ana@example.com',
+    verificationStatus: 'none',
+    locale: 'en',
+    publicKey: null,
+    createdAt: '2026-01-05T12:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildUserSummary(
+  overrides: Partial<Schemas['UserSummary']> = {},
+): Schemas['UserSummary'] {
+  return {
+    id: 'user-bruno',
+    username: 'bruno',
+    displayName: 'Bruno Lima',
+    avatarUrl: null,
+    isVerified: false,
+    ...overrides,
+  };
+}

@@ -1,0 +1,24 @@
+import type { Schemas } from '@/services/api/types';
+
+import type { FakeApi } from './fake-api';
+
+/** Answers the requests that every test causes, for an account with no data. */
+export function registerDefaultRoutes(
+  api: FakeApi,
+  user: Schemas['Account'],
+): void {
+  let sessionCount = 0;
+
+  api.on('POST', '/auth/signin', () => ({ userId: user.id, nonce: 'nonce' }));
+  api.on('POST', '/auth/session', () => {
+    sessionCount += 1;
+    return {
+      token: `token-${sessionCount}`,
+      deviceId: `device-of-${user.id}`,
+      account: user,
+    };
+  });
+  api.on('POST', '/auth/signout', () => undefined);
+  api.on('GET', '/me', () => user);
+  api.on('PUT', '/me/push-token', () => undefined);
+}

@@ -1,0 +1,5 @@
+//! Fake providers and database tooling, shared by the development server and the tests.
+
+pub mod database;
+pub mod inbox;
+pub mod inbox_routes;

@@ -1,0 +1,39 @@
+//! Lists every area's routes, socket events and jobs.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::jobs::JobRegistry;
+use crate::realtime::EventRegistry;
+use crate::state::AppState;
+
+/// Returns the HTTP routes together with their OpenAPI description.
+pub fn create_api_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().merge(crate::health::create_router())
+}
+
+/// Returns the handlers of the socket events that clients send.
+pub fn create_event_registry() -> EventRegistry {
+    let mut events = EventRegistry::default();
+
+    events.on_connection_change(crate::devices::record_last_seen);
+
+    events
+}
+
+/// Returns the queued and periodic background jobs.
+pub fn create_job_registry() -> JobRegistry {
+    let mut jobs = JobRegistry::default();
+
+    jobs.add_periodic(
+        "delete_finished_jobs",
+        "0 */10 * * * *",
+        crate::jobs::delete_finished_jobs,
+    );
+    jobs.add_periodic(
+        "prune_rate_limits",
+        "0 * * * * *",
+        crate::rate_limit::prune_rate_limits,
+    );
+
+    jobs
+}

@@ -1,0 +1,68 @@
+use std::fmt;
+
+use axum::http::StatusCode;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+/// The cause of an error, which clients map to user text.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ErrorCode {
+    // Any route or event
+    InvalidRequest,
+    InvalidField,
+    Unauthorized,
+    Forbidden,
+    NotFound,
+    MethodNotAllowed,
+    PayloadTooLarge,
+    RateLimited,
+    InternalError,
+
+    // Accounts and devices
+    UsernameTaken,
+    PhoneTaken,
+    EmailTaken,
+    SignupExpired,
+    InvalidCode,
+    CodeExpired,
+    TooManyAttempts,
+    InvalidCredentials,
+    ChallengeExpired,
+    InvalidSignature,
+    DeviceRevoked,
+    DeviceLimitReached,
+    ResetLinkExpired,
+}
+
+impl ErrorCode {
+    /// Only `Unauthorized` is 401, which tells a client that its session has ended.
+    pub fn get_status(self) -> StatusCode {
+        match self {
+            Self::InvalidRequest => StatusCode::BAD_REQUEST,
+            Self::InvalidField => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::Unauthorized => StatusCode::UNAUTHORIZED,
+            Self::Forbidden => StatusCode::FORBIDDEN,
+            Self::NotFound => StatusCode::NOT_FOUND,
+            Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
+            Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
+            Self::RateLimited => StatusCode::TOO_MANY_REQUESTS,
+            Self::InternalError => StatusCode::INTERNAL_SERVER_ERROR,
+
+            Self::UsernameTaken | Self::PhoneTaken | Self::EmailTaken => StatusCode::CONFLICT,
+            Self::SignupExpired | Self::CodeExpired => StatusCode::GONE,
+            Self::InvalidCode => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::TooManyAttempts => StatusCode::TOO_MANY_REQUESTS,
+            Self::InvalidCredentials | Self::InvalidSignature => StatusCode::FORBIDDEN,
+            Self::ChallengeExpired | Self::ResetLinkExpired => StatusCode::GONE,
+            Self::DeviceRevoked | Self::DeviceLimitReached => StatusCode::CONFLICT,
+        }
+    }
+}
+
+/// Formats the code as it appears in JSON.
+impl fmt::Display for ErrorCode {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        self.serialize(formatter)
+    }
+}

@@ -1,0 +1,24 @@
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::devices::Device;
+
+/// Data that accompanies an error. Each property is present only with the codes that it names.
+#[derive(Debug, Default, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ErrorDetails {
+    /// `invalid_field`: the name of the rejected request property.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub field: Option<&'static str>,
+
+    /// `rate_limited`, `too_many_attempts`: the delay before another attempt can succeed.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub retry_after_seconds: Option<u64>,
+
+    /// `device_limit_reached`: the devices, one of which must be removed.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub devices: Option<Vec<Device>>,
+}

@@ -1,0 +1,4 @@
+//! Integration tests: the real router and a real PostgreSQL database, with fake providers.
+
+mod foundation;
+mod support;

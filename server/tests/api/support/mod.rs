@@ -1,0 +1,29 @@
+mod app;
+mod client;
+mod clock;
+mod database;
+mod socket;
+mod user;
+
+use std::time::Duration;
+
+pub use app::TestApp;
+pub use client::{TestClient, TestResponse};
+pub use socket::TestSocket;
+pub use user::{TEST_PASSWORD, TestUser};
+
+/// Reached only by a failing test.
+const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
+const POLL_INTERVAL: Duration = Duration::from_millis(10);
+
+pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
+    let poll_condition = async {
+        while !condition().await {
+            tokio::time::sleep(POLL_INTERVAL).await;
+        }
+    };
+
+    tokio::time::timeout(WAIT_TIMEOUT, poll_condition)
+        .await
+        .expect("condition was not met before the timeout");
+}

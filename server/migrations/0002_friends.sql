@@ -6,7 +6,7 @@ CREATE TABLE friend_requests (
     CHECK (requester_id <> addressee_id)
 );
 
-CREATE INDEX friend_requests_addressee_index ON friend_requests (addressee_id, created_at);
+CREATE INDEX friend_requests_addressee_idx ON friend_requests (addressee_id, created_at);
 
 -- A friendship is two rows, one per direction.
 CREATE TABLE friendships (
@@ -19,7 +19,7 @@ CREATE TABLE friendships (
     CHECK (user_id <> friend_id)
 );
 
-CREATE INDEX friendships_friend_index ON friendships (friend_id, user_id) INCLUDE (is_close);
+CREATE INDEX friendships_friend_idx ON friendships (friend_id, user_id) INCLUDE (is_close);
 
 CREATE TABLE blocks (
     blocker_id uuid NOT NULL REFERENCES users,
@@ -29,7 +29,7 @@ CREATE TABLE blocks (
     CHECK (blocker_id <> blocked_id)
 );
 
-CREATE INDEX blocks_blocked_index ON blocks (blocked_id, blocker_id);
+CREATE INDEX blocks_blocked_idx ON blocks (blocked_id, blocker_id);
 
 CREATE FUNCTION are_friends(first_user_id uuid, second_user_id uuid) RETURNS boolean
 LANGUAGE sql STABLE PARALLEL SAFE

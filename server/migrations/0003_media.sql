@@ -28,9 +28,9 @@ CREATE TABLE media (
     discarded_at timestamptz
 );
 
-CREATE INDEX media_parent_index ON media (parent_id) WHERE parent_id IS NOT NULL;
-CREATE INDEX media_unattached_index ON media (created_at) WHERE parent_id IS NULL;
-CREATE INDEX media_discarded_index ON media (discarded_at) WHERE discarded_at IS NOT NULL;
+CREATE INDEX media_parent_idx ON media (parent_id) WHERE parent_id IS NOT NULL;
+CREATE INDEX media_unattached_idx ON media (created_at) WHERE parent_id IS NULL;
+CREATE INDEX media_discarded_idx ON media (discarded_at) WHERE discarded_at IS NOT NULL;
 
 ALTER TABLE users ADD FOREIGN KEY (avatar_ref) REFERENCES media;
-CREATE INDEX users_avatar_index ON users (avatar_ref) WHERE avatar_ref IS NOT NULL;
+CREATE INDEX users_avatar_idx ON users (avatar_ref) WHERE avatar_ref IS NOT NULL;

@@ -8,7 +8,11 @@ use crate::state::AppState;
 
 /// Returns the HTTP routes together with their OpenAPI description.
 pub fn create_api_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().merge(crate::health::create_router())
+    OpenApiRouter::new()
+        .merge(crate::health::create_router())
+        .merge(crate::friends::create_router())
+        .merge(crate::media::create_router())
+        .merge(crate::moments::create_router())
 }
 
 /// Returns the handlers of the socket events that clients send.
@@ -33,6 +37,15 @@ pub fn create_job_registry() -> JobRegistry {
         "prune_rate_limits",
         "0 * * * * *",
         crate::rate_limit::prune_rate_limits,
+    );
+
+    jobs.add::<crate::friends::FriendPushJob>();
+    jobs.add::<crate::moments::MomentPushJob>();
+    jobs.add::<crate::moments::ReactionPushJob>();
+    jobs.add_periodic(
+        "delete_unused_media",
+        "0 */10 * * * *",
+        crate::media::delete_unused_media,
     );
 
     jobs

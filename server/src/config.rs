@@ -23,6 +23,10 @@ pub struct Config {
     #[arg(long, env, default_value = "20")]
     pub database_pool_size: NonZeroU32,
 
+    /// Where uploads are stored: a directory, or `s3://<bucket>` with the `AWS_*` variables.
+    #[arg(long, env)]
+    pub media_store: String,
+
     /// IP address to listen on.
     #[arg(long, env, default_value = "0.0.0.0")]
     pub host: IpAddr,

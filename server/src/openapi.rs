@@ -18,6 +18,12 @@ use crate::app::create_api_router;
     components(schemas(
         crate::error::ApiError,
         crate::devices::DevicesChanged,
+        crate::friends::FriendsChanged,
+        crate::media::MediaPurpose,
+        crate::moments::MomentsChanged,
+        crate::moments::MomentCreated,
+        crate::moments::MomentReactionsChanged,
+        crate::moments::MomentActivityChanged,
     ))
 )]
 struct BaseDocument;

@@ -9,6 +9,7 @@ use tokio_util::task::TaskTracker;
 
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::media::MediaStore;
 use crate::providers::Providers;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
@@ -21,6 +22,7 @@ pub struct AppState(Arc<AppContext>);
 pub struct AppContext {
     pub config: Config,
     pub db: PgPool,
+    pub media_store: MediaStore,
     pub providers: Providers,
     pub realtime: Realtime,
     pub rate_limiter: RateLimiter,
@@ -37,6 +39,7 @@ impl AppState {
         clock: Arc<dyn Clock>,
     ) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(AppContext {
+            media_store: MediaStore::open(&config.media_store)?,
             realtime: Realtime::default(),
             rate_limiter: RateLimiter::new(config.rate_limit_multiplier),
             tasks: TaskTracker::new(),

@@ -16,6 +16,7 @@ use clap::{Args, Command, FromArgMatches};
 /// By field name of `Config`. Environment variables and flags take precedence.
 const DEFAULT_SETTINGS: &[(&str, &str)] = &[
     ("database_url", DEFAULT_DATABASE_URL),
+    ("media_store", concat!(env!("CARGO_MANIFEST_DIR"), "/media")),
     ("public_url", "http://localhost"),
     ("cors_origins", "*"),
     // Seeding and end-to-end tests send every user's requests from one address.

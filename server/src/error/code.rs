@@ -33,6 +33,22 @@ pub enum ErrorCode {
     DeviceRevoked,
     DeviceLimitReached,
     ResetLinkExpired,
+
+    // Friends and blocks
+    UserBlocked,
+    UserUnavailable,
+    NotFriends,
+    FriendLimitReached,
+
+    // Media and Moments
+    MediaTooLarge,
+    MediaTypeUnsupported,
+    MediaDimensionsTooLarge,
+    MediaHasLocation,
+    MediaUnavailable,
+    VideoTooLong,
+    RangeNotSatisfiable,
+    AudienceVersionConflict,
 }
 
 impl ErrorCode {
@@ -56,6 +72,17 @@ impl ErrorCode {
             Self::InvalidCredentials | Self::InvalidSignature => StatusCode::FORBIDDEN,
             Self::ChallengeExpired | Self::ResetLinkExpired => StatusCode::GONE,
             Self::DeviceRevoked | Self::DeviceLimitReached => StatusCode::CONFLICT,
+
+            Self::UserBlocked | Self::UserUnavailable => StatusCode::FORBIDDEN,
+            Self::NotFriends | Self::FriendLimitReached => StatusCode::CONFLICT,
+
+            Self::MediaTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
+            Self::MediaTypeUnsupported => StatusCode::UNSUPPORTED_MEDIA_TYPE,
+            Self::MediaDimensionsTooLarge | Self::MediaHasLocation | Self::VideoTooLong => {
+                StatusCode::UNPROCESSABLE_ENTITY
+            }
+            Self::MediaUnavailable | Self::AudienceVersionConflict => StatusCode::CONFLICT,
+            Self::RangeNotSatisfiable => StatusCode::RANGE_NOT_SATISFIABLE,
         }
     }
 }

@@ -1,5 +1,6 @@
 use serde::Serialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use crate::devices::Device;
 
@@ -21,4 +22,9 @@ pub struct ErrorDetails {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub devices: Option<Vec<Device>>,
+
+    /// `media_unavailable`: the files that must be uploaded again.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub media_refs: Option<Vec<Uuid>>,
 }

@@ -7,6 +7,7 @@ use ciranda_server::config::Config;
 use ciranda_server::providers::Providers;
 use ciranda_server::state::AppState;
 use ciranda_server::{app, database, server};
+use tempfile::TempDir;
 use tokio::net::TcpListener;
 use tokio_util::sync::CancellationToken;
 
@@ -25,6 +26,7 @@ pub struct TestApp {
     pub inbox: Arc<Inbox>,
     pub shutdown: CancellationToken,
     _database: TestDatabase,
+    _media_directory: TempDir,
 }
 
 impl TestApp {
@@ -43,12 +45,13 @@ impl TestApp {
             .ok();
 
         let test_database = TestDatabase::create().await;
+        let media_directory = TempDir::new().unwrap();
         let listener = TcpListener::bind((Ipv4Addr::LOCALHOST, 0)).await.unwrap();
         let address = listener.local_addr().unwrap();
         let clock = Arc::new(TestClock::default());
         let inbox = Arc::new(Inbox::default());
 
-        let mut config = create_config(&test_database, address);
+        let mut config = create_config(&test_database, &media_directory, address);
         let mut providers = inbox.create_providers();
         customize(&mut config, &mut providers);
 
@@ -70,6 +73,7 @@ impl TestApp {
             inbox,
             shutdown,
             _database: test_database,
+            _media_directory: media_directory,
         }
     }
 
@@ -105,10 +109,15 @@ impl TestApp {
     }
 }
 
-fn create_config(test_database: &TestDatabase, address: SocketAddr) -> Config {
+fn create_config(
+    test_database: &TestDatabase,
+    media_directory: &TempDir,
+    address: SocketAddr,
+) -> Config {
     Config {
         database_url: test_database.url.clone(),
         database_pool_size: POOL_SIZE.try_into().unwrap(),
+        media_store: media_directory.path().display().to_string(),
         host: address.ip(),
         port: address.port(),
         public_url: format!("http://{address}").parse().unwrap(),

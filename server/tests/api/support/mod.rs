@@ -2,6 +2,7 @@ mod app;
 mod client;
 mod clock;
 mod database;
+mod social;
 mod socket;
 mod user;
 
@@ -9,6 +10,9 @@ use std::time::Duration;
 
 pub use app::TestApp;
 pub use client::{TestClient, TestResponse};
+pub use social::{
+    PHOTO_JPEG, block_user, create_file_part, make_friends, upload_form, upload_media, upload_photo,
+};
 pub use socket::TestSocket;
 pub use user::{TEST_PASSWORD, TestUser};
 

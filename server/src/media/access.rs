@@ -1,0 +1,38 @@
+//! Who may read a file. The rule is evaluated on every request.
+
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::MediaPurpose;
+use super::queries::{self, Media};
+use crate::auth::AuthenticatedDevice;
+use crate::error::{ApiError, ApiResult};
+use crate::moments::can_view_moment;
+
+pub(super) async fn get_readable_media(
+    db: &PgPool,
+    caller: AuthenticatedDevice,
+    media_ref: Uuid,
+) -> ApiResult<Media> {
+    match queries::find_media(db, media_ref).await? {
+        Some(media) if can_read_media(db, caller, &media).await? => Ok(media),
+        _ => Err(ApiError::not_found("media")),
+    }
+}
+
+async fn can_read_media(
+    db: &PgPool,
+    caller: AuthenticatedDevice,
+    media: &Media,
+) -> sqlx::Result<bool> {
+    let is_uploader = media.uploader_id == caller.user_id;
+    let Some(parent_id) = media.parent_id else {
+        return Ok(is_uploader);
+    };
+
+    match media.purpose {
+        MediaPurpose::Moment => can_view_moment(db, caller.user_id, parent_id).await,
+        MediaPurpose::ProfilePhoto => Ok(true),
+        MediaPurpose::GroupPhoto | MediaPurpose::MessageAttachment => Ok(is_uploader),
+    }
+}

@@ -1,11 +1,10 @@
-import { io, type Socket } from 'socket.io-client';
+import { io } from 'socket.io-client';
 
 import type { Platform } from '@/platform/platform';
-import { ApiError } from '@/services/api/api-error';
-import type { Schemas } from '@/services/api/types';
 import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 import { createObservableValue } from '@/utils/observable-value';
 
+import { requestAck } from './request-ack';
 import type { ManagedSocketConnection } from './socket-connection';
 
 export interface SocketOptions {
@@ -15,9 +14,6 @@ export interface SocketOptions {
   onUnauthorized(): void;
 }
 
-type Ack<Data> = { data: Data } | { error: Schemas['ErrorBody'] };
-
-export const ACK_TIMEOUT_MS = 10_000;
 const CONNECT_TIMEOUT_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
@@ -29,30 +25,6 @@ function getReconnectDelayMs(failureCount: number): number {
     MAX_RECONNECT_DELAY_MS,
   );
   return delayMs * (0.5 + Math.random() / 2);
-}
-
-async function requestAck<Data>(
-  socket: Socket,
-  event: string,
-  payload: unknown,
-): Promise<Data> {
-  if (!socket.connected) {
-    const message = `Cannot emit "${event}" while disconnected`;
-    throw new ApiError({ code: 'network_unavailable', message });
-  }
-
-  const ack: Ack<Data> = await socket
-    .timeout(ACK_TIMEOUT_MS)
-    .emitWithAck(event, payload)
-    .catch((cause: unknown) => {
-      const code = socket.connected ? 'timeout' : 'network_unavailable';
-      throw new ApiError({ code, message: `"${event}" got no ack`, cause });
-    });
-
-  if ('error' in ack) {
-    throw new ApiError(ack.error);
-  }
-  return ack.data;
 }
 
 export function createSocketConnection({
@@ -149,11 +121,13 @@ export function createSocketConnection({
       socket.on<string>(event, listener);
       return () => socket.off<string>(event, listener);
     },
-    emitWithAck(event, payload) {
+    async emitWithAck(event, payload) {
       const releaseConnection = retainConnection();
-      return requestAck<never>(socket, event, payload).finally(
-        releaseConnection,
-      );
+      try {
+        return await requestAck(socket, event, payload);
+      } finally {
+        releaseConnection();
+      }
     },
     retainConnection,
     connect() {

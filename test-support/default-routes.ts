@@ -20,5 +20,6 @@ export function registerDefaultRoutes(
   });
   api.on('POST', '/auth/signout', () => undefined);
   api.on('GET', '/me', () => user);
+  api.on('GET', '/devices', () => []);
   api.on('PUT', '/me/push-token', () => undefined);
 }

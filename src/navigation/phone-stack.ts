@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useSessionState } from '@/hooks/app/use-session-state';
 
+import { accountScreens } from './areas/account';
+import { authScreens, passwordResetScreens } from './areas/auth';
 import { PhoneTabs, tabPaths } from './phone-tabs';
 
 function useIsSignedIn(): boolean {
@@ -20,11 +22,13 @@ export const phoneStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Tabs: { screen: PhoneTabs, linking: { screens: tabPaths } },
+        ...accountScreens,
       },
     },
     SignedOut: {
       if: useIsSignedOut,
-      screens: {},
+      screens: authScreens,
     },
+    PasswordReset: { screens: passwordResetScreens },
   },
 });

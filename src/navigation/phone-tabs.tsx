@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/common/tab-bar';
+import { MeScreen } from '@/screens/account/me-screen';
 
 import type { TabRoutes } from './routes';
 
@@ -13,12 +15,18 @@ export const tabPaths: Record<keyof TabRoutes, string> = {
 };
 
 export function PhoneTabs(): ReactElement {
+  const { t } = useTranslation();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {null}
+      <Tab.Screen
+        name="Me"
+        component={MeScreen}
+        options={{ title: t('tabs.me') }}
+      />
     </Tab.Navigator>
   );
 }

@@ -30,3 +30,19 @@ export function buildUserSummary(
     ...overrides,
   };
 }
+
+export function buildDevice(
+  overrides: Partial<Schemas['Device']> = {},
+): Schemas['Device'] {
+  return {
+    id: 'device-of-user-ana',
+    platform: 'ios',
+    name: 'iPhone 15',
+    status: 'active',
+    encryptionPublicKey: 'encryption-public-key',
+    signingPublicKey: 'signing-public-key',
+    createdAt: '2026-01-05T12:00:00Z',
+    lastSeenAt: '2026-01-05T12:00:00Z',
+    ...overrides,
+  };
+}

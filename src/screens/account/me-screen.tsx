@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LargeHeader } from '@/components/common/large-header';
+import { OfflineBanner } from '@/components/common/offline-banner';
+import { QueryState } from '@/components/common/query-state';
+import { Screen } from '@/components/common/screen';
+import { NewDeviceNotice } from '@/components/modules/account/new-device-notice';
+import {
+  PROFILE_AVATAR_SIZE,
+  ProfileSummary,
+} from '@/components/modules/account/profile-summary';
+import { SignOutRow } from '@/components/modules/account/sign-out-row';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Skeleton } from '@/components/ui/skeleton';
+import { radii } from '@/config/theme';
+import { useAppNavigation } from '@/hooks/app/use-app-navigation';
+import { useCurrentUser } from '@/hooks/app/use-current-user';
+import { formatPhoneNumber } from '@/utils/phone-number';
+
+export function MeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const currentUser = useCurrentUser();
+
+  const header = (
+    <>
+      <LargeHeader title={t('tabs.me')} />
+      <OfflineBanner />
+      <NewDeviceNotice />
+    </>
+  );
+
+  return (
+    <Screen inTabs scrollable header={header}>
+      <QueryState
+        query={currentUser}
+        skeleton={<Skeleton height={PROFILE_AVATAR_SIZE} radius={radii.card} />}
+      >
+        {(user) => (
+          <>
+            <ProfileSummary
+              user={user}
+              onEdit={() => navigation.navigate('EditProfile')}
+            />
+            <ListGroup>
+              <ListRow
+                icon="call-outline"
+                title={formatPhoneNumber(user.phone)}
+              />
+              <ListRow icon="mail-outline" title={user.email} />
+            </ListGroup>
+          </>
+        )}
+      </QueryState>
+      <ListGroup>
+        <SignOutRow />
+      </ListGroup>
+    </Screen>
+  );
+}

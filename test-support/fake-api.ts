@@ -117,7 +117,7 @@ export function createFakeApi(network: NetworkMonitor): FakeApi {
   return {
     fetch: (request, init) =>
       Promise.race([handleRequest(request), rejectOnAbort(init?.signal)]),
-    on(method, path, handler: Route['handler']) {
+    on(method, path, handler) {
       routes.unshift({ method, path, handler });
     },
     getRequests: (method, path) =>

@@ -7,20 +7,20 @@ configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-reanimated', () =>
-  require('react-native-reanimated/mock'),
+  jest.requireActual('react-native-reanimated/mock'),
 );
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () =>
-  require('react-native-worklets/src/mock'),
+  jest.requireActual('react-native-worklets/src/mock'),
 );
 jest.mock('expo-font', () => ({
   isLoaded: () => true,

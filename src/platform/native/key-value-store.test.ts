@@ -1,7 +1,9 @@
 import { nativeKeyValueStore } from './key-value-store';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
 );
 
 it('returns values in the order of the keys, with null for a missing one', async () => {

@@ -1,16 +1,5 @@
-import type { QueryClient } from '@tanstack/react-query';
-
 import type { Schemas } from '@/services/api/types';
-import { persistedQueryOptions } from '@/services/query/query-persistence';
 
 export type CurrentUser = Schemas['Account'];
 
 export const currentUserQueryKey = ['current-user'] as const;
-
-export function setCurrentUser(
-  queryClient: QueryClient,
-  user: CurrentUser,
-): void {
-  queryClient.setQueryDefaults(currentUserQueryKey, persistedQueryOptions);
-  queryClient.setQueryData(currentUserQueryKey, user);
-}

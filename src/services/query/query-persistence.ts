@@ -13,9 +13,24 @@ export const persistedQueryOptions = {
 
 const KEY_PREFIX = 'query/';
 
+/** Makes a restored query stale, so that its first use refetches it. */
+const STALE_UPDATED_AT_MS = 1;
+
 interface PersistedQuery {
   queryKey: QueryKey;
   data: unknown;
+}
+
+/** Sets the data of a persisted query that no hook has created yet. */
+export function setPersistedQueryData(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  data: unknown,
+  updatedAt: number = Date.now(),
+): void {
+  const options = { ...persistedQueryOptions, queryKey };
+  queryClient.getQueryCache().build(queryClient, options);
+  queryClient.setQueryData(queryKey, data, { updatedAt });
 }
 
 export async function restoreQueries(
@@ -26,11 +41,7 @@ export async function restoreQueries(
     const persistedQuery = await cache.get<PersistedQuery>(key);
     if (persistedQuery) {
       const { queryKey, data } = persistedQuery;
-      queryClient
-        .getQueryCache()
-        .build(queryClient, { queryKey, ...persistedQueryOptions })
-        // Stale from the start, so that the first use refetches it.
-        .setData(data, { updatedAt: 1 });
+      setPersistedQueryData(queryClient, queryKey, data, STALE_UPDATED_AT_MS);
     }
   }
 }

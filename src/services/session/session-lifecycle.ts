@@ -2,10 +2,11 @@ import type { SessionCredentials } from '@/services/account/account-context';
 import type { AccountServices } from '@/services/account/account-services';
 import {
   type CurrentUser,
-  setCurrentUser,
+  currentUserQueryKey,
 } from '@/services/account/current-user';
 import { type OpenAccount, openAccount } from '@/services/account/open-account';
 import type { AppEnvironment } from '@/services/app-environment';
+import { setPersistedQueryData } from '@/services/query/query-persistence';
 import {
   clearCaches,
   deleteAccountStores,
@@ -53,7 +54,7 @@ export function createSessionLifecycle(
 
     const account = currentAccount.services;
     if (user) {
-      setCurrentUser(account.queryClient, user);
+      setPersistedQueryData(account.queryClient, currentUserQueryKey, user);
     }
     sessionStore.setState({ status: 'signed_in', account }, true);
     return account;

@@ -1,5 +1,15 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { Schemas } from '@/services/api/types';
+import { setPersistedQueryData } from '@/services/query/query-persistence';
 
 export type CurrentUser = Schemas['Account'];
 
 export const currentUserQueryKey = ['current-user'] as const;
+
+export function setCurrentUser(
+  queryClient: QueryClient,
+  user: CurrentUser,
+): void {
+  setPersistedQueryData(queryClient, currentUserQueryKey, user);
+}

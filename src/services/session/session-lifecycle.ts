@@ -2,11 +2,10 @@ import type { SessionCredentials } from '@/services/account/account-context';
 import type { AccountServices } from '@/services/account/account-services';
 import {
   type CurrentUser,
-  currentUserQueryKey,
+  setCurrentUser,
 } from '@/services/account/current-user';
 import { type OpenAccount, openAccount } from '@/services/account/open-account';
 import type { AppEnvironment } from '@/services/app-environment';
-import { setPersistedQueryData } from '@/services/query/query-persistence';
 import {
   clearCaches,
   deleteAccountStores,
@@ -54,7 +53,7 @@ export function createSessionLifecycle(
 
     const account = currentAccount.services;
     if (user) {
-      setPersistedQueryData(account.queryClient, currentUserQueryKey, user);
+      setCurrentUser(account.queryClient, user);
     }
     sessionStore.setState({ status: 'signed_in', account }, true);
     return account;

@@ -78,9 +78,9 @@ export async function exportDeviceKeys(
   };
 }
 
-/** The imported private keys are not extractable. */
 export async function importDeviceKeys(
   exported: ExportedDeviceKeys,
+  { extractable } = { extractable: false },
 ): Promise<DeviceKeys> {
   return {
     encryptionPublicKey: exported.encryptionPublicKey,
@@ -88,7 +88,7 @@ export async function importDeviceKeys(
       'pkcs8',
       decodeBase64(exported.encryptionPrivateKey),
       { name: 'X25519' },
-      false,
+      extractable,
       ENCRYPTION_KEY_USAGES,
     ),
     signingPublicKey: exported.signingPublicKey,
@@ -96,7 +96,7 @@ export async function importDeviceKeys(
       'pkcs8',
       decodeBase64(exported.signingPrivateKey),
       { name: 'Ed25519' },
-      false,
+      extractable,
       ['sign'],
     ),
   };

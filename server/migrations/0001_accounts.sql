@@ -41,15 +41,17 @@ CREATE TYPE user_summary AS (
     is_verified boolean
 );
 
+-- A quoted body, because a parsed one would prevent adding columns with a default to `users`.
 CREATE FUNCTION to_user_summary(account users) RETURNS user_summary
-    LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN CASE WHEN account.id IS NOT NULL THEN ROW(
+    LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT CASE WHEN account.id IS NOT NULL THEN ROW(
         account.id,
         account.username,
         account.display_name,
         '/media/' || account.avatar_ref::text,
         account.verification_status = 'verified'
-    )::user_summary END;
+    )::user_summary END
+$$;
 
 CREATE TYPE device_platform AS ENUM ('ios', 'android', 'desktop');
 CREATE TYPE device_status AS ENUM ('active', 'signed_out', 'revoked');

@@ -13,6 +13,9 @@ pub fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::friends::create_router())
         .merge(crate::media::create_router())
         .merge(crate::moments::create_router())
+        .merge(crate::conversations::create_router())
+        .merge(crate::messages::create_router())
+        .merge(crate::presence::create_router())
 }
 
 /// Returns the handlers of the socket events that clients send.
@@ -20,6 +23,11 @@ pub fn create_event_registry() -> EventRegistry {
     let mut events = EventRegistry::default();
 
     events.on_connection_change(crate::devices::record_last_seen);
+    events.on_connection_change(crate::presence::emit_connection_change);
+
+    events.on("message:send", crate::messages::send_message);
+    events.on("message:status", crate::messages::update_marker);
+    events.on("conversation:typing", crate::conversations::relay_typing);
 
     events
 }
@@ -47,6 +55,8 @@ pub fn create_job_registry() -> JobRegistry {
         "0 */10 * * * *",
         crate::media::delete_unused_media,
     );
+
+    jobs.add::<crate::messages::MessagePushJob>();
 
     jobs
 }

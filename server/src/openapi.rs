@@ -24,6 +24,14 @@ use crate::app::create_api_router;
         crate::moments::MomentCreated,
         crate::moments::MomentReactionsChanged,
         crate::moments::MomentActivityChanged,
+        crate::conversations::ConversationChanged,
+        crate::conversations::TypingRequest,
+        crate::conversations::UserTyping,
+        crate::messages::SendMessageRequest,
+        crate::messages::SendMessageAck,
+        crate::messages::UpdateMarkerRequest,
+        crate::messages::MessageStatusChanged,
+        crate::messages::ConversationRead,
     ))
 )]
 struct BaseDocument;

@@ -10,6 +10,7 @@ use tokio_util::task::TaskTracker;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::media::MediaStore;
+use crate::messages::MessageBatchers;
 use crate::providers::Providers;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
@@ -26,6 +27,7 @@ pub struct AppContext {
     pub providers: Providers,
     pub realtime: Realtime,
     pub rate_limiter: RateLimiter,
+    pub message_batchers: MessageBatchers,
     /// The work that a graceful shutdown waits for.
     pub tasks: TaskTracker,
     clock: Arc<dyn Clock>,
@@ -42,6 +44,7 @@ impl AppState {
             media_store: MediaStore::open(&config.media_store)?,
             realtime: Realtime::default(),
             rate_limiter: RateLimiter::new(config.rate_limit_multiplier),
+            message_batchers: MessageBatchers::new(&db),
             tasks: TaskTracker::new(),
             config,
             db,

@@ -18,6 +18,7 @@ pub enum ErrorCode {
     PayloadTooLarge,
     RateLimited,
     InternalError,
+    ServerOverloaded,
 
     // Accounts and devices
     UsernameTaken,
@@ -49,6 +50,14 @@ pub enum ErrorCode {
     VideoTooLong,
     RangeNotSatisfiable,
     AudienceVersionConflict,
+
+    // Conversations and messages
+    NotMember,
+    AdminRequired,
+    NotGroup,
+    GroupFull,
+    DeviceMismatch,
+    RecipientHasNoDevice,
 }
 
 impl ErrorCode {
@@ -64,6 +73,7 @@ impl ErrorCode {
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             Self::RateLimited => StatusCode::TOO_MANY_REQUESTS,
             Self::InternalError => StatusCode::INTERNAL_SERVER_ERROR,
+            Self::ServerOverloaded => StatusCode::SERVICE_UNAVAILABLE,
 
             Self::UsernameTaken | Self::PhoneTaken | Self::EmailTaken => StatusCode::CONFLICT,
             Self::SignupExpired | Self::CodeExpired => StatusCode::GONE,
@@ -83,6 +93,10 @@ impl ErrorCode {
             }
             Self::MediaUnavailable | Self::AudienceVersionConflict => StatusCode::CONFLICT,
             Self::RangeNotSatisfiable => StatusCode::RANGE_NOT_SATISFIABLE,
+
+            Self::NotMember | Self::AdminRequired => StatusCode::FORBIDDEN,
+            Self::NotGroup | Self::GroupFull => StatusCode::CONFLICT,
+            Self::DeviceMismatch | Self::RecipientHasNoDevice => StatusCode::CONFLICT,
         }
     }
 }

@@ -2,6 +2,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::conversations::DevicePublicKeys;
 use crate::devices::Device;
 
 /// Data that accompanies an error. Each property is present only with the codes that it names.
@@ -27,4 +28,14 @@ pub struct ErrorDetails {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub media_refs: Option<Vec<Uuid>>,
+
+    /// `device_mismatch`: the members' devices for which the message has no key.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub missing_devices: Option<Vec<DevicePublicKeys>>,
+
+    /// `device_mismatch`: the devices that must not be given a key.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub extra_device_ids: Option<Vec<Uuid>>,
 }

@@ -40,15 +40,22 @@ pub struct QueuedJob {
 
 /// Enqueues `job` in the caller's transaction, so that it commits with the change that caused it.
 pub async fn enqueue_job<J: Job>(connection: &mut PgConnection, job: &J) -> anyhow::Result<()> {
-    let queued_job = QueuedJob {
-        kind: J::KIND.to_owned(),
-        payload: serde_json::to_value(job)?,
-    };
-    let task = TaskBuilder::new(serde_json::to_vec(&queued_job)?)
-        .max_attempts(MAX_ATTEMPTS)
-        .build();
+    enqueue_jobs(connection, std::slice::from_ref(job)).await
+}
 
-    Ok(apalis_postgres::queries::push_tasks(connection, QUEUE_NAME, vec![task]).await?)
+/// Enqueues all `jobs` with one statement.
+pub async fn enqueue_jobs<J: Job>(connection: &mut PgConnection, jobs: &[J]) -> anyhow::Result<()> {
+    let mut tasks = Vec::with_capacity(jobs.len());
+    for job in jobs {
+        let queued_job = QueuedJob {
+            kind: J::KIND.to_owned(),
+            payload: serde_json::to_value(job)?,
+        };
+        let task = TaskBuilder::new(serde_json::to_vec(&queued_job)?).max_attempts(MAX_ATTEMPTS);
+        tasks.push(task.build());
+    }
+
+    Ok(apalis_postgres::queries::push_tasks(connection, QUEUE_NAME, tasks).await?)
 }
 
 type JobFuture = BoxFuture<'static, anyhow::Result<()>>;

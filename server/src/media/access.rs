@@ -6,7 +6,9 @@ use uuid::Uuid;
 use super::MediaPurpose;
 use super::queries::{self, Media};
 use crate::auth::AuthenticatedDevice;
+use crate::conversations::is_current_member;
 use crate::error::{ApiError, ApiResult};
+use crate::messages::can_read_message;
 use crate::moments::can_view_moment;
 
 pub(super) async fn get_readable_media(
@@ -33,6 +35,7 @@ async fn can_read_media(
     match media.purpose {
         MediaPurpose::Moment => can_view_moment(db, caller.user_id, parent_id).await,
         MediaPurpose::ProfilePhoto => Ok(true),
-        MediaPurpose::GroupPhoto | MediaPurpose::MessageAttachment => Ok(is_uploader),
+        MediaPurpose::GroupPhoto => is_current_member(db, caller.user_id, parent_id).await,
+        MediaPurpose::MessageAttachment => can_read_message(db, caller.user_id, parent_id).await,
     }
 }

@@ -10,9 +10,10 @@ use sqlx::{AssertSqlSafe, PgConnection, PgPool};
 use tokio::sync::{OnceCell, Semaphore, SemaphorePermit};
 use uuid::Uuid;
 
-/// `POOL_SIZE * MAX_DATABASE_COUNT` stays below PostgreSQL's default of 100 connections.
+/// Each server opens 4 more connections for message batches. `MAX_DATABASE_COUNT` servers stay
+/// below PostgreSQL's default of 100 connections.
 pub const POOL_SIZE: u32 = 8;
-const MAX_DATABASE_COUNT: usize = 8;
+const MAX_DATABASE_COUNT: usize = 6;
 
 static DATABASE_PERMITS: Semaphore = Semaphore::const_new(MAX_DATABASE_COUNT);
 static TEMPLATE_NAME: OnceCell<String> = OnceCell::const_new();

@@ -10,6 +10,7 @@ const lightColors = {
   primarySurface: '#FAE9ED',
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#FBE3EA',
+  onPrimaryRead: '#7FD6FF',
   onPrimarySurface: 'rgba(255, 255, 255, 0.14)',
   accent: '#F6A661',
   onAccent: '#7A1232',

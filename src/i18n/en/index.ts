@@ -1,14 +1,22 @@
 import { account } from './account';
 import { auth } from './auth';
+import { chatInfo } from './chat-info';
+import { chats } from './chats';
 import { common } from './common';
+import { conversation } from './conversation';
 import { errors } from './errors';
+import { privacy } from './privacy';
 import { tabs } from './tabs';
 
 export const en = {
   account,
   auth,
+  chatInfo,
+  chats,
   common,
+  conversation,
   errors,
+  privacy,
   tabs,
 };
 

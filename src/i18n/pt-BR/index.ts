@@ -2,14 +2,22 @@ import type { Catalog } from '@/i18n/en';
 
 import { account } from './account';
 import { auth } from './auth';
+import { chatInfo } from './chat-info';
+import { chats } from './chats';
 import { common } from './common';
+import { conversation } from './conversation';
 import { errors } from './errors';
+import { privacy } from './privacy';
 import { tabs } from './tabs';
 
 export const ptBR: Catalog = {
   account,
   auth,
+  chatInfo,
+  chats,
   common,
+  conversation,
   errors,
+  privacy,
   tabs,
 };

@@ -1,0 +1,19 @@
+import type { Catalog } from '@/i18n/en';
+
+export const privacy: Catalog['privacy'] = {
+  title: 'Privacidade',
+  lastSeen: {
+    title: 'Quem vê meu visto por último',
+    footer: 'Também define quem vê quando você está online.',
+  },
+  phone: {
+    title: 'Quem pode me encontrar pelo telefone',
+    footer:
+      'Vale para quem tem seu número nos contatos. Qualquer pessoa pode encontrar você pelo nome de usuário.',
+  },
+  options: {
+    everyone: 'Todos',
+    friends: 'Amigos',
+    nobody: 'Ninguém',
+  },
+};

@@ -4,6 +4,7 @@ import { chatInfo } from './chat-info';
 import { chats } from './chats';
 import { common } from './common';
 import { conversation } from './conversation';
+import { desktop } from './desktop';
 import { errors } from './errors';
 import { privacy } from './privacy';
 import { tabs } from './tabs';
@@ -15,6 +16,7 @@ export const en = {
   chats,
   common,
   conversation,
+  desktop,
   errors,
   privacy,
   tabs,

@@ -6,6 +6,7 @@ import { chatInfo } from './chat-info';
 import { chats } from './chats';
 import { common } from './common';
 import { conversation } from './conversation';
+import { desktop } from './desktop';
 import { errors } from './errors';
 import { privacy } from './privacy';
 import { tabs } from './tabs';
@@ -17,6 +18,7 @@ export const ptBR: Catalog = {
   chats,
   common,
   conversation,
+  desktop,
   errors,
   privacy,
   tabs,

@@ -10,6 +10,9 @@ use crate::state::AppState;
 pub fn create_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(crate::health::create_router())
+        .merge(crate::auth::create_router())
+        .merge(crate::users::create_router())
+        .merge(crate::devices::create_router())
         .merge(crate::friends::create_router())
         .merge(crate::media::create_router())
         .merge(crate::moments::create_router())
@@ -35,6 +38,16 @@ pub fn create_event_registry() -> EventRegistry {
 /// Returns the queued and periodic background jobs.
 pub fn create_job_registry() -> JobRegistry {
     let mut jobs = JobRegistry::default();
+
+    jobs.add::<crate::auth::signup::DeliverSignupCode>();
+    jobs.add::<crate::auth::reset::DeliverResetLink>();
+    jobs.add::<crate::devices::AnnounceNewDevice>();
+
+    jobs.add_periodic(
+        "delete_expired_auth_records",
+        "0 */10 * * * *",
+        crate::auth::delete_expired_auth_records,
+    );
 
     jobs.add_periodic(
         "delete_finished_jobs",

@@ -12,6 +12,15 @@ pub struct PushTarget {
     pub locale: Locale,
 }
 
+/// A new device, and where to announce it.
+pub struct AnnouncedDevice {
+    pub name: String,
+    pub user_id: Uuid,
+    pub username: String,
+    pub email: String,
+    pub locale: Locale,
+}
+
 pub async fn insert_device(
     db: impl PgExecutor<'_>,
     user_id: Uuid,
@@ -32,6 +41,66 @@ pub async fn insert_device(
         device.encryption_public_key.0,
         device.signing_public_key.0,
         now,
+    )
+    .fetch_one(db)
+    .await
+}
+
+/// Returns the user's devices that are not revoked, oldest first.
+pub async fn list_devices(db: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Result<Vec<Device>> {
+    sqlx::query_as!(
+        Device,
+        r#"SELECT id, platform AS "platform: _", name, status AS "status: _",
+                  encryption_public_key, signing_public_key, created_at, last_seen_at
+           FROM devices
+           WHERE user_id = $1 AND status <> 'revoked'
+           ORDER BY created_at, id"#,
+        user_id,
+    )
+    .fetch_all(db)
+    .await
+}
+
+/// Finds a revoked device too.
+pub async fn find_device_by_signing_key(
+    db: impl PgExecutor<'_>,
+    user_id: Uuid,
+    signing_public_key: &[u8],
+) -> sqlx::Result<Option<Device>> {
+    sqlx::query_as!(
+        Device,
+        r#"SELECT id, platform AS "platform: _", name, status AS "status: _",
+                  encryption_public_key, signing_public_key, created_at, last_seen_at
+           FROM devices
+           WHERE user_id = $1 AND signing_public_key = $2"#,
+        user_id,
+        signing_public_key,
+    )
+    .fetch_optional(db)
+    .await
+}
+
+pub async fn has_ever_had_device(db: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM devices WHERE user_id = $1) AS "exists!""#,
+        user_id
+    )
+    .fetch_one(db)
+    .await
+}
+
+pub async fn get_announced_device(
+    db: impl PgExecutor<'_>,
+    device_id: Uuid,
+) -> sqlx::Result<AnnouncedDevice> {
+    sqlx::query_as!(
+        AnnouncedDevice,
+        r#"SELECT devices.name, devices.user_id, users.username, users.email,
+                  users.locale AS "locale: _"
+           FROM devices
+           JOIN users ON users.id = devices.user_id
+           WHERE devices.id = $1"#,
+        device_id,
     )
     .fetch_one(db)
     .await

@@ -8,6 +8,7 @@ use std::time::Duration;
 use axum::Json;
 use axum::http::header::RETRY_AFTER;
 use axum::response::{IntoResponse, Response};
+use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -61,6 +62,11 @@ impl ApiError {
         let seconds = delay.as_secs() + u64::from(delay.subsec_nanos() > 0);
         self.details.retry_after_seconds = Some(seconds);
         self
+    }
+
+    /// Like [`Self::with_retry_after`], for a refusal that lasts until `allowed_at`.
+    pub fn with_retry_at(self, allowed_at: DateTime<Utc>, now: DateTime<Utc>) -> Self {
+        self.with_retry_after((allowed_at - now).to_std().unwrap_or_default())
     }
 }
 

@@ -72,3 +72,66 @@ pub async fn list_user_summaries(
     .fetch_all(db)
     .await
 }
+
+pub async fn update_account(
+    db: impl PgExecutor<'_>,
+    user_id: Uuid,
+    display_name: Option<String>,
+    locale: Option<Locale>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users
+         SET display_name = coalesce($2, display_name), locale = coalesce($3, locale)
+         WHERE id = $1",
+        user_id,
+        display_name,
+        locale as Option<Locale>,
+    )
+    .execute(db)
+    .await?;
+
+    Ok(())
+}
+
+#[derive(PartialEq, Eq)]
+pub struct Credentials {
+    pub user_id: Uuid,
+    pub password_hash: String,
+}
+
+/// `identifier` is a normalized email address or phone number.
+pub async fn find_credentials(
+    db: impl PgExecutor<'_>,
+    identifier: &str,
+) -> sqlx::Result<Option<Credentials>> {
+    sqlx::query_as!(
+        Credentials,
+        "SELECT id AS user_id, password_hash FROM users WHERE email = $1 OR phone = $1",
+        identifier,
+    )
+    .fetch_optional(db)
+    .await
+}
+
+pub struct TakenIdentifiers {
+    pub is_username_taken: bool,
+    pub is_phone_taken: bool,
+    pub is_email_taken: bool,
+}
+
+pub async fn find_taken_identifiers(
+    db: impl PgExecutor<'_>,
+    user: &NewUser,
+) -> sqlx::Result<TakenIdentifiers> {
+    sqlx::query_as!(
+        TakenIdentifiers,
+        r#"SELECT EXISTS (SELECT FROM users WHERE username = $1) AS "is_username_taken!",
+                  EXISTS (SELECT FROM users WHERE phone = $2) AS "is_phone_taken!",
+                  EXISTS (SELECT FROM users WHERE email = $3) AS "is_email_taken!""#,
+        user.username,
+        user.phone,
+        user.email,
+    )
+    .fetch_one(db)
+    .await
+}

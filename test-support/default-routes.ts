@@ -19,6 +19,12 @@ export function registerDefaultRoutes(
     };
   });
   api.on('POST', '/auth/signout', () => undefined);
+  api.on('GET', '/friends', () => ({ items: [], nextCursor: null }));
+  api.on('GET', '/friends/summary', () => ({
+    friendCount: 0,
+    closeFriendCount: 0,
+    incomingRequestCount: 0,
+  }));
   api.on('GET', '/me', () => user);
   api.on('GET', '/devices', () => []);
   api.on('PUT', '/me/push-token', () => undefined);

@@ -74,6 +74,14 @@ function matchPath(template: string, pathname: string): RegExpExecArray | null {
   return new RegExp(`^${pattern}$`).exec(pathname);
 }
 
+async function readBody(request: Request): Promise<unknown> {
+  if (request.headers.get('Content-Type')?.startsWith('multipart/')) {
+    return request.formData();
+  }
+  const bodyText = await request.text();
+  return bodyText ? JSON.parse(bodyText) : undefined;
+}
+
 function rejectOnAbort(signal?: AbortSignal | null): Promise<never> {
   return new Promise((_, reject) => {
     signal?.addEventListener('abort', () => reject(new Error('Aborted')));
@@ -102,12 +110,11 @@ export function createFakeApi(network: NetworkMonitor): FakeApi {
       return errorResponse(404, 'not_found');
     }
 
-    const bodyText = await httpRequest.text();
     const authorization = httpRequest.headers.get('Authorization');
     const request: FakeRequest = {
       params: { ...matchPath(route.path, pathname)?.groups },
       query: Object.fromEntries(searchParams),
-      body: bodyText ? JSON.parse(bodyText) : undefined,
+      body: await readBody(httpRequest),
       token: authorization?.replace('Bearer ', '') ?? null,
     };
     calls.push({ route, request });

@@ -46,6 +46,7 @@ export function createTestServices({
   const api = createFakeApi(platform.network);
   const socket = createFakeSocket(platform.network);
   registerDefaultRoutes(api, user);
+  platform.media.setFetch(transport?.fetch ?? api.fetch);
 
   const services = createAppServices({
     platform,

@@ -9,6 +9,7 @@ import type {
   PickedMedia,
 } from '@/platform/media';
 import { createFormData } from '@/platform/send-form-data';
+import type { Fetch } from '@/services/api/send-request';
 import { fitImageSize } from '@/utils/image-size';
 
 const PLACEHOLDER = '1QcSHQRnh493V4dIh4eXh1h4kJUI';
@@ -32,6 +33,8 @@ export interface MemoryMedia extends MediaPlatform {
   /** Registers a file as if the user had picked it. */
   createPickedMedia(file?: Partial<MemoryMediaFile>): PickedMedia;
   getTemporaryFileCount(): number;
+  /** Sends uploads through `fetch` instead of the network. */
+  setFetch(fetch: Fetch): void;
 }
 
 const DEFAULT_FILE: MemoryMediaFile = {
@@ -79,6 +82,7 @@ function createMemoryFileStore(readUri: (uri: string) => Bytes): FileStore {
 }
 
 export function createMemoryMedia(): MemoryMedia {
+  let sendRequest: Fetch = fetch;
   const temporaryFiles = new Map<string, MemoryMediaFile>();
   const captures: CameraOptions[] = [];
   let selection: Partial<MemoryMediaFile>[] = [];
@@ -137,12 +141,14 @@ export function createMemoryMedia(): MemoryMedia {
       body.append(fieldName, new Blob([readUri(uri)]), fieldName);
     }
 
-    const response = await fetch(url, {
-      method: 'POST',
-      headers,
-      body,
-      signal,
-    });
+    const response = await sendRequest(
+      new Request(url, {
+        method: 'POST',
+        headers,
+        body,
+      }),
+      { signal },
+    );
     upload.onProgress?.(1);
 
     return response;
@@ -167,5 +173,8 @@ export function createMemoryMedia(): MemoryMedia {
     uploadForm,
     createPickedMedia,
     getTemporaryFileCount: () => temporaryFiles.size,
+    setFetch(fetch) {
+      sendRequest = fetch;
+    },
   };
 }

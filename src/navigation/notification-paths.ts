@@ -4,6 +4,7 @@ import type { NotificationData } from '@/platform/notifications';
 const PATHS_BY_ID_FIELD = [
   { idField: 'conversationId', pathPrefix: 'chats' },
   { idField: 'momentId', pathPrefix: 'moments' },
+  { idField: 'userId', pathPrefix: 'users' },
 ];
 
 /** Returns the deep-link path that a tap opens, or `null` to stay on the current screen. */

@@ -5,6 +5,7 @@ import type {
 
 import type { AccountRoutes } from './areas/account';
 import type { AuthRoutes, PasswordResetRoutes } from './areas/auth';
+import type { FriendsRoutes } from './areas/friends';
 
 export type TabRoutes = {
   Chats: undefined;
@@ -16,6 +17,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & AccountRoutes &
   AuthRoutes &
+  FriendsRoutes &
   PasswordResetRoutes;
 
 export interface ScreenProps<Name extends keyof RootRoutes> {

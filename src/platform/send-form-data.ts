@@ -22,15 +22,8 @@ export function sendFormData(
         onProgress?.(event.loaded / event.total);
       }
     };
-    request.onload = () => {
-      const retryAfter = request.getResponseHeader('Retry-After');
-      resolve(
-        new Response(request.responseText, {
-          status: request.status,
-          headers: retryAfter === null ? {} : { 'Retry-After': retryAfter },
-        }),
-      );
-    };
+    request.onload = () =>
+      resolve(new Response(request.responseText, { status: request.status }));
     request.onerror = () => reject(new TypeError(`Upload to ${url} failed`));
     request.onabort = () => reject(new Error(`Upload to ${url} was aborted`));
     signal?.addEventListener('abort', () => request.abort());

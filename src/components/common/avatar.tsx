@@ -1,11 +1,12 @@
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MediaImage } from '@/components/modules/media/media-image';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { avatarGradients, durationsMs, radii, sizes } from '@/config/theme';
+import { avatarGradients, radii, sizes } from '@/config/theme';
+import { toAvatarSource } from '@/services/media/media-item';
 import { getInitials } from '@/utils/initials';
 
 const INITIALS_SIZE_RATIO = 0.36;
@@ -63,10 +64,8 @@ export function Avatar({
         )}
       </LinearGradient>
       {photoUrl ? (
-        <Image
-          source={photoUrl}
-          recyclingKey={id}
-          transition={durationsMs.fast}
+        <MediaImage
+          source={toAvatarSource(photoUrl)}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -17,6 +17,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
+  showMore: 'Show more',
   search: 'Search',
   verified: 'Verified',
   you: 'You',

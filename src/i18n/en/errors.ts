@@ -20,4 +20,25 @@ export const errors = {
   challenge_expired: 'That took a while. Please sign in again.',
   device_limit_reached: 'This account has too many devices. Remove one first.',
   reset_link_expired: 'This link has expired or was already used.',
+  photo_conversion_failed:
+    "This photo can't be converted on this device. Try a JPEG or PNG.",
+  video_conversion_failed:
+    "This video can't be converted on this device. Try an MP4 in H.264.",
+  video_too_long:
+    'Videos can be up to 60 seconds. Trim this one and add it again.',
+  gif_too_large: 'GIFs can be up to 15 MB. Choose a smaller one.',
+  media_too_large: 'This file is too large to send. Choose a smaller one.',
+  media_dimensions_too_large:
+    'This image has too many pixels. Choose a smaller one.',
+  media_type_unsupported:
+    "This kind of file can't be shared. Choose a photo, video or GIF.",
+  media_has_location:
+    "This file still has your location in it, so it wasn't shared.",
+  media_unavailable: 'An upload has expired. Please try again.',
+  staged_file_missing: 'This file is no longer on this device. Add it again.',
+  user_blocked: 'You blocked this person. Unblock them first.',
+  user_unavailable: "This person isn't available.",
+  not_friends: "Someone you chose isn't your friend anymore.",
+  friend_limit_reached:
+    'One of you already has 5,000 friends, which is the limit.',
 };

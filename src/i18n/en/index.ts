@@ -6,6 +6,8 @@ import { common } from './common';
 import { conversation } from './conversation';
 import { desktop } from './desktop';
 import { errors } from './errors';
+import { friends } from './friends';
+import { media } from './media';
 import { privacy } from './privacy';
 import { tabs } from './tabs';
 
@@ -18,6 +20,8 @@ export const en = {
   conversation,
   desktop,
   errors,
+  friends,
+  media,
   privacy,
   tabs,
 };

@@ -19,6 +19,7 @@ export const common: Catalog['common'] = {
   remove: 'Remover',
   retry: 'Tentar de novo',
   save: 'Salvar',
+  showMore: 'Mostrar mais',
   search: 'Buscar',
   verified: 'Identidade verificada',
   you: 'Você',

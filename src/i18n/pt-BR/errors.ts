@@ -19,4 +19,26 @@ export const errors: Catalog['errors'] = {
   challenge_expired: 'Passou muito tempo. Entre de novo.',
   device_limit_reached: 'Esta conta tem aparelhos demais. Remova um antes.',
   reset_link_expired: 'Este link expirou ou já foi usado.',
+  photo_conversion_failed:
+    'Não dá para converter esta foto neste aparelho. Tente um JPEG ou PNG.',
+  video_conversion_failed:
+    'Não dá para converter este vídeo neste aparelho. Tente um MP4 em H.264.',
+  video_too_long:
+    'Os vídeos podem ter até 60 segundos. Corte este e adicione de novo.',
+  gif_too_large: 'Os GIFs podem ter até 15 MB. Escolha um menor.',
+  media_too_large:
+    'Este arquivo é grande demais para enviar. Escolha um menor.',
+  media_dimensions_too_large:
+    'Esta imagem tem pixels demais. Escolha uma menor.',
+  media_type_unsupported:
+    'Não dá para compartilhar esse tipo de arquivo. Escolha uma foto, um vídeo ou um GIF.',
+  media_has_location:
+    'Este arquivo ainda tem sua localização, por isso não foi compartilhado.',
+  media_unavailable: 'Um envio expirou. Tente de novo.',
+  staged_file_missing:
+    'Este arquivo não está mais neste aparelho. Adicione de novo.',
+  user_blocked: 'Você bloqueou esta pessoa. Desbloqueie primeiro.',
+  user_unavailable: 'Esta pessoa não está disponível.',
+  not_friends: 'Alguém que você escolheu não está mais entre seus amigos.',
+  friend_limit_reached: 'Um de vocês já tem 5.000 amigos, que é o limite.',
 };

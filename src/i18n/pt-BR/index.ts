@@ -8,6 +8,8 @@ import { common } from './common';
 import { conversation } from './conversation';
 import { desktop } from './desktop';
 import { errors } from './errors';
+import { friends } from './friends';
+import { media } from './media';
 import { privacy } from './privacy';
 import { tabs } from './tabs';
 
@@ -20,6 +22,8 @@ export const ptBR: Catalog = {
   conversation,
   desktop,
   errors,
+  friends,
+  media,
   privacy,
   tabs,
 };

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/common/avatar';
 import { DiscardGuard } from '@/components/common/discard-guard';
 import { FormField } from '@/components/common/form-field';
 import { FormScreen } from '@/components/common/form-screen';
@@ -11,13 +10,12 @@ import { Header } from '@/components/common/header';
 import { ListSkeleton } from '@/components/common/list-skeleton';
 import { QueryState } from '@/components/common/query-state';
 import { Screen } from '@/components/common/screen';
+import { ProfilePhotoEditor } from '@/components/modules/friends/profile-photo-editor';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/config/theme';
 import { useProfileForm } from '@/hooks/account/use-profile-form';
 import { useCurrentUser } from '@/hooks/app/use-current-user';
 import type { CurrentUser } from '@/services/account/current-user';
-
-const AVATAR_SIZE = 112;
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -57,12 +55,7 @@ function ProfileForm({ header, user }: ProfileFormProps): ReactElement {
         onSubmit={submit}
       >
         <View style={styles.identity}>
-          <Avatar
-            id={user.id}
-            name={formik.values.displayName}
-            photoUrl={user.avatarUrl}
-            size={AVATAR_SIZE}
-          />
+          <ProfilePhotoEditor user={user} />
           <Text color="textSecondary">@{user.username}</Text>
         </View>
         <FormField

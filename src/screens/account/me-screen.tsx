@@ -11,6 +11,7 @@ import {
   ProfileSummary,
 } from '@/components/modules/account/profile-summary';
 import { SignOutRow } from '@/components/modules/account/sign-out-row';
+import { FriendsLinkRow } from '@/components/modules/friends/friends-link-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -44,6 +45,9 @@ export function MeScreen(): ReactElement {
               user={user}
               onEdit={() => navigation.navigate('EditProfile')}
             />
+            <ListGroup>
+              <FriendsLinkRow />
+            </ListGroup>
             <ListGroup>
               <ListRow
                 icon="call-outline"

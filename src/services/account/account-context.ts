@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { DeviceKeys } from '@/crypto/device-keys';
 import type { Platform } from '@/platform/platform';
 import type { ApiClient } from '@/services/api/client';
+import type { Fetch } from '@/services/api/send-request';
 import type { SocketConnection } from '@/services/socket/socket-connection';
 import type { JsonStore } from '@/services/storage/json-store';
 
@@ -20,6 +21,8 @@ export interface AccountContext extends SessionCredentials {
   platform: Platform;
   apiUrl: string;
   api: ApiClient;
+  /** For responses that are not JSON. It adds no token. */
+  fetch: Fetch;
   socket: SocketConnection;
   queryClient: QueryClient;
   /** Encrypted and bounded, and cleared at sign-out. `set` never rejects. */

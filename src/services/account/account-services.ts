@@ -1,3 +1,5 @@
+import { startFriendUpdates } from '@/services/friends/friend-queries';
+import { type MediaService, startMedia } from '@/services/media/media-service';
 import {
   type PushRegistration,
   startPushRegistration,
@@ -6,6 +8,7 @@ import {
 import type { AccountContext } from './account-context';
 
 export interface AccountServices extends AccountContext {
+  media: MediaService;
   push: PushRegistration;
 }
 
@@ -16,10 +19,13 @@ export interface AccountServices extends AccountContext {
 export async function startAccountServices(
   context: AccountContext,
 ): Promise<AccountServices> {
+  startFriendUpdates(context);
+  const media = startMedia(context);
   const push = startPushRegistration(context);
 
   return {
     ...context,
+    media,
     push,
   };
 }

@@ -64,6 +64,7 @@ export async function openAccount(
       platform,
       apiUrl,
       api,
+      fetch: transport.fetch,
       socket,
       queryClient,
       cache: stores.cache,

@@ -136,7 +136,7 @@ async function convertVideo(
   if (file.sizeBytes > MAX_VIDEO_SIZE_BYTES) {
     await staging.deleteFiles([file, preview.thumbnail]);
     throw new MediaError(
-      'video_too_large',
+      'media_too_large',
       `Size ${file.sizeBytes} exceeds ${MAX_VIDEO_SIZE_BYTES} bytes`,
     );
   }

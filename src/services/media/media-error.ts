@@ -2,7 +2,7 @@ export type MediaErrorCode =
   | 'photo_conversion_failed'
   | 'video_conversion_failed'
   | 'video_too_long'
-  | 'video_too_large'
+  | 'media_too_large'
   | 'gif_too_large'
   | 'staged_file_missing';
 

@@ -1,4 +1,11 @@
-import type { MediaItem, PreparedMedia } from './types';
+import { MIME_TYPES } from '@/config/media';
+
+import type {
+  MediaItem,
+  MediaSource,
+  PreparedMedia,
+  RemoteMediaSource,
+} from './types';
 
 export function toStagedMediaItem(media: PreparedMedia): MediaItem {
   return {
@@ -9,5 +16,20 @@ export function toStagedMediaItem(media: PreparedMedia): MediaItem {
     placeholder: media.placeholder,
     source: { kind: 'staged', file: media.file },
     thumbnailSource: { kind: 'staged', file: media.thumbnail },
+  };
+}
+
+export function getMediaSourceKey(source: MediaSource): string {
+  return source.kind === 'staged'
+    ? source.file.name
+    : `${source.cacheGroup}${source.url}`;
+}
+
+export function toAvatarSource(url: string): RemoteMediaSource {
+  return {
+    kind: 'remote',
+    url,
+    cacheGroup: 'avatars',
+    mimeType: MIME_TYPES.photo,
   };
 }

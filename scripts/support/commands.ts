@@ -2,11 +2,16 @@ import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
 
 import { DATABASE_URL, ROOT_DIRECTORY, SERVER_DIRECTORY } from './environment';
 
+interface CommandOptions extends Pick<SpawnSyncOptions, 'cwd' | 'stdio'> {
+  /** Added to this process's environment. */
+  env?: Record<string, string>;
+}
+
 /** Runs a program to its end and returns its piped output. Throws unless it exits with 0. */
 export function runCommand(
   program: string,
   args: string[],
-  options: SpawnSyncOptions = {},
+  options: CommandOptions = {},
 ): string {
   const result = spawnSync(program, args, {
     cwd: ROOT_DIRECTORY,
@@ -26,7 +31,7 @@ export function runCommand(
 }
 
 /** Runs cargo in `server/`, the only directory where it reads `.cargo/config.toml`. */
-export function runCargo(args: string[], options?: SpawnSyncOptions): string {
+export function runCargo(args: string[], options?: CommandOptions): string {
   return runCommand('cargo', args, { cwd: SERVER_DIRECTORY, ...options });
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { Client } from 'pg';
+import { Client, escapeIdentifier } from 'pg';
 
 import { DATABASE_URL } from './environment';
 
@@ -39,6 +39,12 @@ export async function checkDatabaseConnection(): Promise<void> {
   await executeAdminStatement('SELECT 1');
 }
 
+export function dropDatabase(name: string): Promise<void> {
+  return executeAdminStatement(
+    `DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`,
+  );
+}
+
 /** Creates an empty database on the server that `DATABASE_URL` names. */
 export async function createTemporaryDatabase(
   purpose: string,
@@ -46,8 +52,5 @@ export async function createTemporaryDatabase(
   const name = `ciranda_${purpose}_${randomUUID().slice(0, 8)}`;
   await executeAdminStatement(`CREATE DATABASE ${name}`);
 
-  return {
-    url: getDatabaseUrl(name),
-    drop: () => executeAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
-  };
+  return { url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }

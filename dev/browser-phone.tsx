@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { App } from '@/app';
+import { createStyles } from '@/hooks/use-theme';
+import { PhoneShell } from '@/navigation/phone-shell';
+
+import { getDevApiUrl } from './api-url';
+import { API_URL_KEY, HIDE_DEV_BAR_KEY } from './presets';
+import { createBrowserPhonePlatform } from './stand-ins/browser-phone-platform';
+import { DevBar } from './tools/dev-bar';
+import { PresetSessionLoader } from './tools/preset-session-loader';
+
+const MAX_PHONE_WIDTH = 430;
+
+/** The phone app in a browser tab, with stand-ins for what a browser lacks. */
+export function BrowserPhone(): ReactElement {
+  const styles = useStyles();
+  const [platform] = useState(createBrowserPhonePlatform);
+  const apiUrl =
+    localStorage.getItem(API_URL_KEY) ?? getDevApiUrl(location.hostname);
+  const hasDevBar = localStorage.getItem(HIDE_DEV_BAR_KEY) === null;
+
+  const shell = (
+    <PhoneShell basePath="phone">{hasDevBar && <DevBar />}</PhoneShell>
+  );
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.phone}>
+        <App
+          platform={platform}
+          apiUrl={apiUrl}
+          shell={<PresetSessionLoader>{shell}</PresetSessionLoader>}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.border },
+  phone: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_PHONE_WIDTH,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { BrowserPhone } from './browser-phone';
+
+registerRootComponent(BrowserPhone);

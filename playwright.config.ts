@@ -1,0 +1,56 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+// Loads `.env`, which may set CHROMIUM_PATH.
+import './scripts/support/environment';
+
+const CHROMIUM_PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_PROGRAMS.map((name) => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
+
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH in .env.');
+  }
+
+  return executablePath;
+}
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'America/Sao_Paulo',
+    viewport: { width: 390, height: 844 },
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'bench/**'] },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { deviceScaleFactor: 2 },
+    },
+    {
+      name: 'screenshots-small',
+      testDir: 'e2e/screenshots',
+      use: {
+        deviceScaleFactor: 2,
+        locale: 'pt-BR',
+        viewport: { width: 320, height: 568 },
+      },
+    },
+  ],
+});

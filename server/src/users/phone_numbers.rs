@@ -6,6 +6,7 @@ use phonenumber::{Mode, PhoneNumber};
 const MAX_TEXT_BYTES: usize = 64;
 const BRAZIL_PREFIX: &str = "+55";
 const AREA_CODE_LENGTH: usize = 2;
+const MAX_NATIONAL_LENGTH: usize = 11;
 
 /// Returns `text` in E.164, or `None` if it is not a valid number.
 pub fn normalize_phone_number(text: &str) -> Option<String> {
@@ -52,6 +53,11 @@ fn parse_number(text: &str) -> Option<PhoneNumber> {
         |character: char| !character.is_ascii_digit() && character != '+',
         "",
     );
+
+    // The parser would read a leading area code 55 as the country code.
+    if digits.starts_with("55") && digits.len() <= MAX_NATIONAL_LENGTH {
+        return phonenumber::parse(None, format!("{BRAZIL_PREFIX}{digits}")).ok();
+    }
 
     phonenumber::parse(Some(Id::BR), digits).ok()
 }

@@ -1,5 +1,7 @@
+use std::cell::RefCell;
 use std::hash::{DefaultHasher, Hash, Hasher};
 use std::sync::LazyLock;
+use std::thread::JoinHandle;
 
 use apalis_postgres::PostgresStorage;
 use ciranda_dev::database::{
@@ -21,11 +23,15 @@ static SERVER_URL: LazyLock<String> = LazyLock::new(|| {
     dotenvy::var("DATABASE_URL").unwrap_or_else(|_| DEFAULT_DATABASE_URL.to_owned())
 });
 
+thread_local! {
+    static CLEANUP_THREADS: RefCell<CleanupThreads> = const { RefCell::new(CleanupThreads(Vec::new())) };
+}
+
 /// A migrated database that is dropped with this value.
 pub struct TestDatabase {
     pub url: String,
     name: String,
-    _permit: SemaphorePermit<'static>,
+    permit: Option<SemaphorePermit<'static>>,
 }
 
 impl TestDatabase {
@@ -40,7 +46,7 @@ impl TestDatabase {
         Self {
             url: replace_database_name(&SERVER_URL, &name).unwrap(),
             name,
-            _permit: permit,
+            permit: Some(permit),
         }
     }
 }
@@ -48,8 +54,8 @@ impl TestDatabase {
 impl Drop for TestDatabase {
     fn drop(&mut self) {
         let statement = format!("DROP DATABASE {} WITH (FORCE)", self.name);
+        let permit = self.permit.take();
 
-        // `drop` cannot await, and the test's runtime cannot be blocked on from inside.
         let thread = std::thread::spawn(|| {
             let runtime = tokio::runtime::Builder::new_current_thread()
                 .enable_all()
@@ -58,8 +64,22 @@ impl Drop for TestDatabase {
             runtime.block_on(async {
                 execute_statement(&mut connect_to_server().await, statement).await
             });
+            drop(permit);
         });
-        thread.join().unwrap();
+        CLEANUP_THREADS.with_borrow_mut(|threads| threads.0.push(thread));
+    }
+}
+
+/// Joined when the test's thread exits. Joining earlier would block the test's runtime, and
+/// `DROP DATABASE` waits for any login that the runtime has left half finished.
+struct CleanupThreads(Vec<JoinHandle<()>>);
+
+impl Drop for CleanupThreads {
+    fn drop(&mut self) {
+        for thread in self.0.drain(..) {
+            // A panic has already been printed, and another here would abort the process.
+            thread.join().ok();
+        }
     }
 }
 

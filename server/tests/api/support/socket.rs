@@ -3,6 +3,7 @@ use std::net::SocketAddr;
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
 use tokio::net::TcpStream;
+use tokio::time::{Instant, timeout_at};
 use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream};
 
@@ -103,22 +104,29 @@ impl TestSocket {
         self.stream.send(Message::text(packet)).await.ok();
     }
 
-    /// Returns `None` once the connection is closed.
+    /// Returns the next packet that is not a ping, or `None` once the connection is closed.
     async fn read_packet(&mut self) -> Option<String> {
-        let message = tokio::time::timeout(WAIT_TIMEOUT, self.stream.next())
-            .await
-            .expect("no packet before the timeout");
-        let Some(Ok(Message::Text(packet))) = message else {
-            return None;
-        };
+        let deadline = Instant::now() + WAIT_TIMEOUT;
 
-        if packet == PING {
-            self.send_packet(PONG.to_owned()).await;
-        } else if let Some(event) = packet.strip_prefix(EVENT) {
-            self.events.push(serde_json::from_str(event).unwrap());
+        loop {
+            let message = timeout_at(deadline, self.stream.next())
+                .await
+                .expect("no packet before the timeout");
+            let Some(Ok(Message::Text(packet))) = message else {
+                return None;
+            };
+
+            if packet == PING {
+                self.send_packet(PONG.to_owned()).await;
+                continue;
+            }
+
+            if let Some(event) = packet.strip_prefix(EVENT) {
+                self.events.push(serde_json::from_str(event).unwrap());
+            }
+
+            return Some(packet.to_string());
         }
-
-        Some(packet.to_string())
     }
 }
 

@@ -11,6 +11,7 @@ import type {
   TextInputProps,
 } from '@/components/ui/text-input';
 import { getErrorMessage } from '@/i18n/error-message';
+import { hasErrorCode } from '@/services/api/api-error';
 
 type FieldName<Values> = keyof Values & string;
 
@@ -19,7 +20,7 @@ interface Options<Values> {
   initialValues: Values;
   validationSchema: FormikConfig<Values>['validationSchema'];
   onSubmit: (values: Values) => Promise<unknown>;
-  /** Returns the field that an error of `onSubmit` belongs to, if any. */
+  /** Returns the field that an error of `onSubmit` belongs to. `invalid_field` needs no entry. */
   getErrorField?: (error: unknown) => FieldName<Values> | undefined;
 }
 
@@ -49,6 +50,12 @@ export function useApiForm<Values extends FormikValues>({
     }
   }
 
+  function findRejectedField(submitError: unknown): string | undefined {
+    return hasErrorCode(submitError, 'invalid_field')
+      ? fieldNames.find((name) => name === submitError.details.field)
+      : undefined;
+  }
+
   const formik = useFormik({
     initialValues,
     validationSchema,
@@ -56,7 +63,8 @@ export function useApiForm<Values extends FormikValues>({
       try {
         await onSubmit(values);
       } catch (submitError) {
-        const field = getErrorField?.(submitError);
+        const field =
+          getErrorField?.(submitError) ?? findRejectedField(submitError);
 
         if (field === undefined) {
           setError(getErrorMessage(submitError));

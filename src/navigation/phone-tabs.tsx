@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/common/tab-bar';
+import { useLocaleSync } from '@/hooks/account/use-locale-sync';
 import { MeScreen } from '@/screens/account/me-screen';
 
 import type { TabRoutes } from './routes';
@@ -16,6 +17,8 @@ export const tabPaths: Record<keyof TabRoutes, string> = {
 
 export function PhoneTabs(): ReactElement {
   const { t } = useTranslation();
+
+  useLocaleSync();
 
   return (
     <Tab.Navigator

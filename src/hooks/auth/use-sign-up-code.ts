@@ -88,7 +88,6 @@ export function useSignUpCode(
         publicApi.POST('/auth/resend-code', { body: { signupId } }),
       );
       setCode('');
-      waitCountdown.restart(0);
       resendCountdown.restart(progress.resendAfterSeconds);
       showToast(t('auth.code.resent'));
     } catch (failure) {
@@ -116,6 +115,9 @@ export function useSignUpCode(
     waitMessage: isWaiting ? waitMessage : undefined,
     isSubmitting: request === 'verify',
     isResending: request === 'resend',
-    resendAfterSeconds: resendCountdown.remainingSeconds,
+    resendAfterSeconds: Math.max(
+      resendCountdown.remainingSeconds,
+      waitCountdown.remainingSeconds,
+    ),
   };
 }

@@ -1,7 +1,8 @@
+import { buildCurrentUser } from '@test/builders/accounts';
 import { errorResponse } from '@test/fake-api';
 import { fillField, pressButton } from '@test/interactions';
 import { createTestApp } from '@test/test-app';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 async function openMe() {
   const app = createTestApp();
@@ -52,6 +53,20 @@ it('shows the profile under a banner while offline', async () => {
 
   expect(await screen.findByText(/You're offline/)).toBeVisible();
   expect(screen.getByText('Ana Souza')).toBeVisible();
+});
+
+it('reports the device language when the account has another', async () => {
+  const app = createTestApp({ user: buildCurrentUser({ locale: 'pt-BR' }) });
+  app.api.on('PATCH', '/me', ({ body }) => ({ ...app.user, ...body }));
+  await app.signIn();
+
+  await app.render('me');
+
+  await waitFor(() =>
+    expect(app.api.getRequests('PATCH', '/me')[0].body).toEqual({
+      locale: 'en',
+    }),
+  );
 });
 
 it('signs out after a confirmation', async () => {

@@ -30,8 +30,8 @@ export function useRemoveDevice(): UseMutationResult<unknown, Error, string> {
   const { api, queryClient } = useAccount();
 
   return useMutation({
-    mutationFn: (id: string) =>
-      api.DELETE('/devices/{id}', { params: { path: { id } } }),
+    mutationFn: (deviceId: string) =>
+      api.DELETE('/devices/{deviceId}', { params: { path: { deviceId } } }),
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: devicesQueryKey }),
   });

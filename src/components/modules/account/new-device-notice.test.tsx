@@ -56,13 +56,15 @@ it('disappears when the user acknowledges the device', async () => {
 
 it('removes a device that the user does not recognize', async () => {
   const app = await renderNotice([ownDevice, newDevice]);
-  app.api.on('DELETE', '/devices/{id}', () => undefined);
+  app.api.on('DELETE', '/devices/{deviceId}', () => undefined);
 
   await pressButton('Review');
   await pressButton('No, remove it');
 
   expect(await screen.findByText(/Device removed/)).toBeOnTheScreen();
-  expect(app.api.getRequests('DELETE', '/devices/{id}')[0].params).toEqual({
-    id: 'device-2',
+  expect(
+    app.api.getRequests('DELETE', '/devices/{deviceId}')[0].params,
+  ).toEqual({
+    deviceId: 'device-2',
   });
 });

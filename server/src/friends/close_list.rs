@@ -12,11 +12,13 @@ use crate::moments::{VisibilityChange, VisibilityScope};
 use crate::state::AppState;
 use crate::validation::check_item_count;
 
-#[derive(Default, Deserialize, ToSchema)]
-#[serde(default, rename_all = "camelCase")]
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct CloseListUpdate {
+    #[serde(default)]
     #[schema(max_items = 5000)]
     add_user_ids: Vec<Uuid>,
+    #[serde(default)]
     #[schema(max_items = 5000)]
     remove_user_ids: Vec<Uuid>,
 }

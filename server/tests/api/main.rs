@@ -1,4 +1,7 @@
 //! Integration tests: the real router and a real PostgreSQL database, with fake providers.
 
 mod foundation;
+mod friends;
+mod media;
+mod moments;
 mod support;

@@ -11,7 +11,8 @@ use std::time::Duration;
 pub use app::TestApp;
 pub use client::{TestClient, TestResponse};
 pub use social::{
-    PHOTO_JPEG, block_user, create_file_part, make_friends, upload_form, upload_media, upload_photo,
+    PHOTO_JPEG, add_close_friend, block_user, create_file_part, list_all_pages, make_friends,
+    pluck, remove_friend, upload_form, upload_media, upload_photo,
 };
 pub use socket::TestSocket;
 pub use user::{TEST_PASSWORD, TestUser};

@@ -2,7 +2,7 @@
 
 use reqwest::Method;
 use reqwest::multipart::{Form, Part};
-use serde_json::json;
+use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::{TestResponse, TestUser};
@@ -64,4 +64,41 @@ pub fn create_file_part(content: &[u8]) -> Part {
         .file_name("photo.jpg")
         .mime_str("image/jpeg")
         .unwrap()
+}
+
+pub async fn remove_friend(user: &TestUser, friend: &TestUser) {
+    let path = format!("/friends/{}", friend.id);
+    user.client.delete(&path).await.expect_success();
+}
+
+pub async fn add_close_friend(user: &TestUser, friend: &TestUser) {
+    let update = json!({ "addUserIds": [friend.id] });
+    user.client
+        .patch("/close-friends", update)
+        .await
+        .expect_success();
+}
+
+/// Returns the value at the JSON `pointer` of each item in an array.
+pub fn pluck(items: &Value, pointer: &str) -> Vec<Value> {
+    let items = items.as_array().unwrap().iter();
+
+    items
+        .map(|item| item.pointer(pointer).unwrap().clone())
+        .collect()
+}
+
+/// Follows `nextCursor` to the last page. `path` must already have a query string.
+pub async fn list_all_pages(user: &TestUser, path: &str) -> Value {
+    let mut items = Vec::new();
+    let mut page_path = path.to_owned();
+
+    loop {
+        let page = user.client.get(&page_path).await.expect_success();
+        items.extend_from_slice(page["items"].as_array().unwrap());
+        let Some(cursor) = page["nextCursor"].as_str() else {
+            return Value::Array(items);
+        };
+        page_path = format!("{path}&cursor={cursor}");
+    }
 }

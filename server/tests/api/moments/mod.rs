@@ -1,0 +1,10 @@
+mod activity;
+mod audience;
+mod audience_preview;
+mod feed;
+mod privacy;
+mod property;
+mod publishing;
+mod reactions;
+mod revocation;
+mod scenario;

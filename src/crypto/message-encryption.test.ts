@@ -27,10 +27,10 @@ async function encrypt(plaintext, overrides = {}) {
     header,
     plaintext,
     senderKeys,
-    recipients: [{ deviceId: 'recipient', ...recipientKeys }],
+    recipients: [{ id: 'recipient', ...recipientKeys }],
     ...overrides,
   });
-  return { ...payload, wrappedKey: wrappedKeys.at(-1).wrappedKey };
+  return { ...payload, wrappedKey: wrappedKeys.recipient };
 }
 
 function decrypt(payload, overrides = {}) {
@@ -94,8 +94,8 @@ describe('encryptMessage', () => {
 
     const payload = await encrypt('Oi', {
       recipients: [
-        { deviceId: 'invalid', encryptionPublicKey: lowOrderKey },
-        { deviceId: 'recipient', ...recipientKeys },
+        { id: 'invalid', encryptionPublicKey: lowOrderKey },
+        { id: 'recipient', ...recipientKeys },
       ],
     });
 

@@ -38,8 +38,8 @@ export interface MessageHeader {
   targetMessageId: string | null;
 }
 
-export interface RecipientDevice {
-  deviceId: string;
+interface RecipientDevice {
+  id: string;
   encryptionPublicKey: string;
 }
 
@@ -51,7 +51,8 @@ interface SignedCiphertext {
 
 export interface EncryptedMessage extends SignedCiphertext {
   ephemeralPublicKey: string;
-  wrappedKeys: { deviceId: string; wrappedKey: string }[];
+  /** By device id. */
+  wrappedKeys: Record<string, string>;
 }
 
 async function listSignedFields(
@@ -92,11 +93,14 @@ async function wrapForRecipients(
     }
   }
 
-  const wrappedKeys = await mapInTimeSlices(recipients, async (recipient) => ({
-    deviceId: recipient.deviceId,
-    wrappedKey: await wrapForDevice(recipient.encryptionPublicKey),
-  }));
-  return { ephemeralPublicKey: ephemeralKeyPair.publicKey, wrappedKeys };
+  const entries = await mapInTimeSlices(recipients, async (recipient) => [
+    recipient.id,
+    await wrapForDevice(recipient.encryptionPublicKey),
+  ]);
+  return {
+    ephemeralPublicKey: ephemeralKeyPair.publicKey,
+    wrappedKeys: Object.fromEntries(entries),
+  };
 }
 
 /** `recipients` must include the sender's own devices. */

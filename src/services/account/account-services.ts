@@ -1,6 +1,10 @@
 import { startFriendUpdates } from '@/services/friends/friend-queries';
 import { type MediaService, startMedia } from '@/services/media/media-service';
 import {
+  type Messaging,
+  startMessaging,
+} from '@/services/messaging/start-messaging';
+import {
   type PushRegistration,
   startPushRegistration,
 } from '@/services/push/push-registration';
@@ -9,6 +13,7 @@ import type { AccountContext } from './account-context';
 
 export interface AccountServices extends AccountContext {
   media: MediaService;
+  messaging: Messaging;
   push: PushRegistration;
 }
 
@@ -21,11 +26,13 @@ export async function startAccountServices(
 ): Promise<AccountServices> {
   startFriendUpdates(context);
   const media = startMedia(context);
+  const messaging = await startMessaging(context, media);
   const push = startPushRegistration(context);
 
   return {
     ...context,
     media,
+    messaging,
     push,
   };
 }

@@ -19,6 +19,7 @@ const TRANSIENT_CODES: ApiErrorCode[] = [
   'internal_error',
   'network_unavailable',
   'rate_limited',
+  'server_overloaded',
   'timeout',
   'unexpected_response',
 ];

@@ -2,9 +2,22 @@ import type { Schemas } from '@/services/api/types';
 
 /** The payload of each event that the server emits. */
 export type ServerEvents = {
+  'conversation:changed': Schemas['ConversationChanged'];
+  'conversation:read': Schemas['ConversationRead'];
+  'conversation:typing': Schemas['UserTyping'];
+  'message:new': Schemas['Message'];
+  'message:status': Schemas['MessageStatusChanged'];
+  'presence:changed': Schemas['Presence'];
   'devices:changed': Schemas['DevicesChanged'];
   'friends:changed': Schemas['FriendsChanged'];
 };
 
 /** Each event that the app emits. `ack` is the `data` of a successful ack. */
-export type ClientEvents = Record<string, { payload: unknown; ack: unknown }>;
+export type ClientEvents = {
+  'conversation:typing': { payload: Schemas['TypingRequest']; ack: null };
+  'message:send': {
+    payload: Schemas['SendMessageRequest'];
+    ack: Schemas['SendMessageAck'];
+  };
+  'message:status': { payload: Schemas['UpdateMarkerRequest']; ack: null };
+};

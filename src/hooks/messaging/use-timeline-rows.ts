@@ -1,0 +1,64 @@
+import { useMemo, useState } from 'react';
+
+import { useAccount } from '@/hooks/app/use-account';
+import type { History } from '@/services/messaging/history/history';
+import type { TimelineRow } from '@/services/messaging/view-models';
+import { createListStabilizer } from '@/services/messaging/views/stable-list';
+import {
+  buildTimeline,
+  type UnreadSnapshot,
+} from '@/services/messaging/views/timeline';
+
+import { useMessagingState, useSendQueueState } from './use-messaging';
+
+/** An unchanged row keeps its identity, so a memoized row component skips rendering. */
+export function useTimelineRows(
+  conversationId: string,
+  history: History,
+): TimelineRow[] {
+  const ownUserId = useAccount().userId;
+  const queuedItems = useSendQueueState(({ items }) => items);
+  const users = useMessagingState((state) => state.users);
+  const conversation = useMessagingState(
+    (state) => state.conversations[conversationId],
+  );
+  const deviceNotices = useMessagingState(
+    (state) => state.deviceNotices[conversationId],
+  );
+
+  const [unreadSnapshot, setUnreadSnapshot] = useState<UnreadSnapshot | null>(
+    conversation ?? null,
+  );
+  if (conversation && unreadSnapshot?.id !== conversationId) {
+    setUnreadSnapshot(conversation);
+  }
+
+  const [stabilize] = useState(() =>
+    createListStabilizer<TimelineRow>(({ key }) => key),
+  );
+  return useMemo(() => {
+    if (!conversation) {
+      return [];
+    }
+    return stabilize(
+      buildTimeline({
+        ownUserId,
+        conversation,
+        history,
+        queuedItems,
+        users,
+        deviceNotices: deviceNotices ?? [],
+        unreadSnapshot,
+      }),
+    );
+  }, [
+    stabilize,
+    ownUserId,
+    conversation,
+    history,
+    queuedItems,
+    users,
+    deviceNotices,
+    unreadSnapshot,
+  ]);
+}

@@ -1,0 +1,54 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AccountContext } from '@/services/account/account-context';
+import { logError } from '@/utils/log-error';
+
+interface Persistence<State> {
+  store: StoreApi<State>;
+  /** Changes within this time are saved together. */
+  delayMs: number;
+  /** `savedState` is the state of the last successful call, to compare with. */
+  save(state: State, savedState: State): Promise<void>;
+}
+
+/**
+ * Saves a store after it changes, and at once when the app goes to the
+ * background or the account stops.
+ */
+export function persistOnChange<State>(
+  context: AccountContext,
+  { store, delayMs, save }: Persistence<State>,
+): void {
+  let savedState = store.getState();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function flushChanges(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+
+    const state = store.getState();
+    try {
+      await save(state, savedState);
+      savedState = state;
+    } catch (error) {
+      logError('Saving messaging state failed', error);
+    }
+  }
+
+  const unsubscribeStore = store.subscribe(() => {
+    timer ??= setTimeout(flushChanges, delayMs);
+  });
+  const unsubscribeAppState = context.platform.appState.subscribe(
+    (isForeground) => {
+      if (!isForeground) {
+        void flushChanges();
+      }
+    },
+  );
+
+  context.onStop(() => {
+    unsubscribeStore();
+    unsubscribeAppState();
+    return flushChanges();
+  });
+}

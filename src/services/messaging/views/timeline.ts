@@ -1,0 +1,145 @@
+import { startOfDay } from 'date-fns/startOfDay';
+
+import type { DeviceNotice, StoredConversation } from '@/state/messaging-store';
+
+import { hasOlderMessages, type History } from '../history/history';
+import type { ChatMessage, TimelineRow } from '../view-models';
+import { type ChatSources, listChatMessages } from './chat-messages';
+
+const MAX_GROUP_GAP_MS = 5 * 60 * 1000;
+
+/** The read state when the chat was opened, so that the divider stays while it is read. */
+export type UnreadSnapshot = Pick<
+  StoredConversation,
+  'id' | 'lastReadSequenceNumber' | 'unreadCount'
+>;
+
+export interface TimelineSources extends ChatSources {
+  history: History;
+  deviceNotices: DeviceNotice[];
+  unreadSnapshot: UnreadSnapshot | null;
+}
+
+function getPosition(message: ChatMessage): number {
+  return message.sequenceNumber ?? Infinity;
+}
+
+/** Returns nothing while the first unread message may be on a page that is not loaded. */
+function findFirstUnread(
+  messages: ChatMessage[],
+  { history, unreadSnapshot }: TimelineSources,
+): ChatMessage | undefined {
+  if (!unreadSnapshot || unreadSnapshot.unreadCount === 0) {
+    return undefined;
+  }
+
+  const { lastReadSequenceNumber } = unreadSnapshot;
+  const isBoundaryLoaded =
+    !hasOlderMessages(history) ||
+    (history.nextBefore ?? 0) <= lastReadSequenceNumber + 1;
+
+  return messages.find(
+    (message) =>
+      isBoundaryLoaded &&
+      getPosition(message) > lastReadSequenceNumber &&
+      !message.isOwn &&
+      !(
+        message.body.type === 'reference' &&
+        message.body.reference.type === 'system'
+      ),
+  );
+}
+
+function isSameGroup(
+  previous: TimelineRow | undefined,
+  next: TimelineRow | undefined,
+): boolean {
+  if (previous?.type !== 'message' || next?.type !== 'message') {
+    return false;
+  }
+
+  const [first, second] = [previous.message, next.message];
+  const isSameSender = first.isOwn
+    ? second.isOwn
+    : first.sender?.id === second.sender?.id && !second.isOwn;
+  return (
+    isSameSender &&
+    first.body.type !== 'reference' &&
+    second.body.type !== 'reference' &&
+    Date.parse(second.createdAt) - Date.parse(first.createdAt) <=
+      MAX_GROUP_GAP_MS
+  );
+}
+
+function markGroups(rows: TimelineRow[]): TimelineRow[] {
+  return rows.map((row, index) =>
+    row.type === 'message'
+      ? {
+          ...row,
+          isFirstInGroup: !isSameGroup(rows[index - 1], row),
+          isLastInGroup: !isSameGroup(row, rows[index + 1]),
+        }
+      : row,
+  );
+}
+
+/** Builds the rows of a conversation, oldest first. */
+export function buildTimeline(sources: TimelineSources): TimelineRow[] {
+  const { history, users, ownUserId, unreadSnapshot } = sources;
+  const messages = listChatMessages(sources);
+  const firstUnread = findFirstUnread(messages, sources);
+  const rows: TimelineRow[] = [];
+
+  let pendingNotices = sources.deviceNotices.filter(
+    (notice) => notice.afterSequenceNumber >= (history.nextBefore ?? 0) - 1,
+  );
+  function addNoticesBefore(position: number): void {
+    const isDue = (notice: DeviceNotice) =>
+      notice.afterSequenceNumber < position;
+
+    for (const { id, userId } of pendingNotices.filter(isDue)) {
+      const user = users[userId] ?? null;
+      const isOwnAccount = userId === ownUserId;
+      rows.push({ type: 'new-device', key: id, user, isOwnAccount });
+    }
+    pendingNotices = pendingNotices.filter((notice) => !isDue(notice));
+  }
+
+  if (history.messages.some(({ content }) => content.type === 'missing-key')) {
+    rows.push({ type: 'missing-history', key: 'missing-history' });
+  }
+
+  let currentDayMs = -Infinity;
+  for (const message of messages) {
+    addNoticesBefore(getPosition(message));
+
+    // Days only advance, even if a failed message is older than its predecessor.
+    const day = startOfDay(new Date(message.createdAt));
+    if (day.getTime() > currentDayMs) {
+      currentDayMs = day.getTime();
+
+      // The oldest loaded day may begin on an older page. A separator here
+      // would move when that page arrives, and take the scroll position along.
+      if (message !== messages[0] || !hasOlderMessages(history)) {
+        const date = day.toISOString();
+        rows.push({ type: 'day', key: `day-${date}`, date });
+      }
+    }
+
+    if (unreadSnapshot && message === firstUnread) {
+      const { unreadCount } = unreadSnapshot;
+      rows.push({ type: 'unread-divider', key: 'unread-divider', unreadCount });
+    }
+
+    rows.push({
+      type: 'message',
+      key: message.id,
+      message,
+      isFirstInGroup: true,
+      isLastInGroup: true,
+    });
+  }
+  addNoticesBefore(Infinity);
+
+  return markGroups(rows);
+}

@@ -37,7 +37,10 @@ async function uploadProfilePhoto(
   fileName: string,
 ): Promise<void> {
   const bytes = await readFile(path.join(__dirname, 'photos', fileName));
-  const file = await media.staging.writeBytes(new Uint8Array(bytes), MIME_TYPES.photo);
+  const file = await media.staging.writeBytes(
+    new Uint8Array(bytes),
+    MIME_TYPES.photo,
+  );
   const { ref } = await media.uploadMedia({ purpose: 'profile_photo', file });
 
   await api.PUT('/me/photo', { body: { ref } });

@@ -1,13 +1,14 @@
 import { mapValues } from 'es-toolkit';
 
 import type { TestLoginId } from '../test-logins/test-logins';
+import { seedFriends } from './friends';
 import type { SeedAccounts } from './seed-accounts';
 import { createTestUser, type TestUser } from './test-user';
 
 export type SeededUsers = Record<TestLoginId, TestUser>;
 
 /** In order: a step may use what an earlier one created. */
-const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [];
+const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [seedFriends];
 
 /** Fills an empty dev server. The returned users are disconnected. */
 export async function seedAll(apiUrl: string): Promise<SeededUsers> {

@@ -4,7 +4,10 @@ import { makeFriends } from '../../dev/seed/friends';
 import { pressButton, pressSheetButton } from '../support/auth';
 import { expect, test } from '../support/fixtures';
 
-test('a request and its acceptance reach both open screens', async ({ createUser, openPhone }) => {
+test('a request and its acceptance reach both open screens', async ({
+  createUser,
+  openPhone,
+}) => {
   const ana = await openPhone(await createUser('ana'), { path: 'friends/add' });
   const bruno = await openPhone(await createUser('bruno'), { path: 'me' });
   await expect(bruno.page.getByText('@bruno.lima')).toBeVisible();
@@ -15,10 +18,15 @@ test('a request and its acceptance reach both open screens', async ({ createUser
   await bruno.page.getByRole('button', { name: /Friend requests/ }).click();
   await pressButton(bruno.page, 'Accept Ana Souza');
 
-  await expect(ana.page.getByText('Friends', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(
+    ana.page.getByText('Friends', { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
 });
 
-test('a cancelled request disappears from the open list', async ({ createUser, openPhone }) => {
+test('a cancelled request disappears from the open list', async ({
+  createUser,
+  openPhone,
+}) => {
   const ana = await createUser('ana');
   const { account: bruno } = await createUser('bruno');
   await sendFriendshipAction(bruno.api, ana.account.userId, 'send_request');
@@ -30,13 +38,19 @@ test('a cancelled request disappears from the open list', async ({ createUser, o
   await expect(page.getByText('No new requests')).toBeVisible();
 });
 
-test('the close list is saved from a search without accents', async ({ createUser, openPhone }) => {
+test('the close list is saved from a search without accents', async ({
+  createUser,
+  openPhone,
+}) => {
   const ana = await createUser('ana');
   await makeFriends(ana.account, (await createUser('lucia')).account);
   const phone = await openPhone(ana, { path: 'friends/close' });
   const checkbox = phone.page.getByRole('checkbox', { name: /Vó Lúcia/ });
 
-  await phone.page.getByPlaceholder('Search friends').filter({ visible: true }).fill('vo lu');
+  await phone.page
+    .getByPlaceholder('Search friends')
+    .filter({ visible: true })
+    .fill('vo lu');
   await checkbox.click();
   await pressButton(phone.page, 'Save · 1 person');
   await expect(phone.page.getByText('Close list saved')).toBeVisible();
@@ -45,12 +59,19 @@ test('the close list is saved from a search without accents', async ({ createUse
   await expect(checkbox).toBeChecked();
 });
 
-test('a block shows the other user only a neutral notice', async ({ createUser, openPhone }) => {
+test('a block shows the other user only a neutral notice', async ({
+  createUser,
+  openPhone,
+}) => {
   const ana = await createUser('ana');
   const bruno = await createUser('bruno');
   await makeFriends(ana.account, bruno.account);
-  const blocker = await openPhone(ana, { path: `users/${bruno.account.userId}` });
-  const blocked = await openPhone(bruno, { path: `users/${ana.account.userId}` });
+  const blocker = await openPhone(ana, {
+    path: `users/${bruno.account.userId}`,
+  });
+  const blocked = await openPhone(bruno, {
+    path: `users/${ana.account.userId}`,
+  });
   await expect(blocked.page.getByRole('switch')).toBeVisible();
 
   await pressButton(blocker.page, 'More options');
@@ -61,5 +82,7 @@ test('a block shows the other user only a neutral notice', async ({ createUser, 
     .click();
 
   await expect(blocker.page.getByText('You blocked Bruno Lima.')).toBeVisible();
-  await expect(blocked.page.getByText("This profile isn't available.")).toBeVisible();
+  await expect(
+    blocked.page.getByText("This profile isn't available."),
+  ).toBeVisible();
 });

@@ -10,10 +10,15 @@ async function pickProfilePhoto(page: Page, fileName: string): Promise<void> {
   await pressButton(page, 'Change profile photo');
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(path.join(__dirname, '../media/files', fileName));
+  await (
+    await fileChooser
+  ).setFiles(path.join(__dirname, '../media/files', fileName));
 }
 
-test("a friend sees the new photo upright, also after an offline restart", async ({ createUser, openPhone }) => {
+test('a friend sees the new photo upright, also after an offline restart', async ({
+  createUser,
+  openPhone,
+}) => {
   const ana = await createUser('ana');
   const bruno = await createUser('bruno');
   await makeFriends(ana.account, bruno.account);
@@ -30,10 +35,17 @@ test("a friend sees the new photo upright, also after an offline restart", async
   await expect(photo).toHaveJSProperty('naturalHeight', 400);
 });
 
-test('a photo that cannot be converted is explained', async ({ createUser, openPhone }) => {
-  const { page } = await openPhone(await createUser('ana'), { path: 'me/edit' });
+test('a photo that cannot be converted is explained', async ({
+  createUser,
+  openPhone,
+}) => {
+  const { page } = await openPhone(await createUser('ana'), {
+    path: 'me/edit',
+  });
 
   await pickProfilePhoto(page, 'photo.heic');
 
-  await expect(page.getByText(/can't be converted on this device/)).toBeVisible();
+  await expect(
+    page.getByText(/can't be converted on this device/),
+  ).toBeVisible();
 });

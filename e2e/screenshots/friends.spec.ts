@@ -8,8 +8,14 @@ import { expect, test } from '../support/fixtures';
 
 const LONG_NAME = 'Pedro Henrique de Albuquerque Alves Neto';
 
-async function captureWithText(page: Page, name: string, text: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+async function captureWithText(
+  page: Page,
+  name: string,
+  text: string,
+): Promise<void> {
+  await expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
   await captureScreen(page, `friends/${name}`);
 }
 
@@ -19,9 +25,21 @@ test('lists', async ({ seededUsers, openPhone, t }) => {
   await pedro.account.api.PATCH('/me', { body: { displayName: LONG_NAME } });
   await sendFriendshipAction(api, rafael.account.userId, 'block');
   await sendFriendshipAction(api, joana.account.userId, 'unfriend');
-  const phone = await openPhone(ana, { path: 'me', permissions: { contacts: 'granted' }, contacts: [joana, pedro, seededUsers.carla].map(({ login }) => ({ id: login.id, name: login.displayName, phoneNumbers: [login.phone] })) });
+  const phone = await openPhone(ana, {
+    path: 'me',
+    permissions: { contacts: 'granted' },
+    contacts: [joana, pedro, seededUsers.carla].map(({ login }) => ({
+      id: login.id,
+      name: login.displayName,
+      phoneNumbers: [login.phone],
+    })),
+  });
   const { page } = phone;
-  await captureWithText(page, 'me-badge', t('friends.requests.count', { count: 1 }));
+  await captureWithText(
+    page,
+    'me-badge',
+    t('friends.requests.count', { count: 1 }),
+  );
 
   await phone.openPath('friends/add');
   await pressButton(page, t('friends.labels.add', { name: 'Joana Prado' }));
@@ -29,7 +47,9 @@ test('lists', async ({ seededUsers, openPhone, t }) => {
 
   await phone.openPath('friends/requests');
   await captureWithText(page, 'requests', LONG_NAME);
-  await page.getByRole('tab', { name: t('friends.requests.outgoing.tab') }).click();
+  await page
+    .getByRole('tab', { name: t('friends.requests.outgoing.tab') })
+    .click();
   await captureWithText(page, 'requests-sent', 'Joana Prado');
 
   await phone.openPath('friends/close');
@@ -52,11 +72,23 @@ test('profiles', async ({ seededUsers, openPhone, t }) => {
   const { page } = phone;
   await captureWithText(page, 'profile-request-received', LONG_NAME);
   await pressButton(page, t('friends.actions.decline'));
-  await captureWithText(page, 'profile-stranger', t('friends.actions.addFriend'));
+  await captureWithText(
+    page,
+    'profile-stranger',
+    t('friends.actions.addFriend'),
+  );
   await pressButton(page, t('friends.actions.addFriend'));
-  await captureWithText(page, 'profile-request-sent', t('friends.actions.cancelRequest'));
+  await captureWithText(
+    page,
+    'profile-request-sent',
+    t('friends.actions.cancelRequest'),
+  );
   await sendFriendshipAction(pedro.account.api, ana.account.userId, 'block');
-  await captureWithText(page, 'profile-unavailable', t('friends.profile.unavailable'));
+  await captureWithText(
+    page,
+    'profile-unavailable',
+    t('friends.profile.unavailable'),
+  );
 
   await phone.openPath(`users/${carla.account.userId}`);
   await captureWithText(page, 'profile-friend', 'Carla Dias');
@@ -77,7 +109,11 @@ test('empty states', async ({ createUser, openPhone, t }) => {
   await captureWithText(page, 'list-empty', t('friends.list.emptyTitle'));
 
   await phone.openPath('friends/requests');
-  await captureWithText(page, 'requests-empty', t('friends.requests.incoming.emptyTitle'));
+  await captureWithText(
+    page,
+    'requests-empty',
+    t('friends.requests.incoming.emptyTitle'),
+  );
 
   await phone.openPath('friends/blocked');
   await captureWithText(page, 'blocked-empty', t('friends.blocked.emptyTitle'));

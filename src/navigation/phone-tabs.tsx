@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/common/tab-bar';
 import { useLocaleSync } from '@/hooks/account/use-locale-sync';
+import { useFriendSummary } from '@/hooks/friends/use-friend-summary';
 import { MeScreen } from '@/screens/account/me-screen';
 
 import type { TabRoutes } from './routes';
@@ -17,6 +18,7 @@ export const tabPaths: Record<keyof TabRoutes, string> = {
 
 export function PhoneTabs(): ReactElement {
   const { t } = useTranslation();
+  const { data: friendSummary } = useFriendSummary();
 
   useLocaleSync();
 
@@ -28,7 +30,10 @@ export function PhoneTabs(): ReactElement {
       <Tab.Screen
         name="Me"
         component={MeScreen}
-        options={{ title: t('tabs.me') }}
+        options={{
+          title: t('tabs.me'),
+          tabBarBadge: friendSummary?.incomingRequestCount,
+        }}
       />
     </Tab.Navigator>
   );

@@ -3,5 +3,6 @@
 mod foundation;
 mod friends;
 mod media;
+mod messaging;
 mod moments;
 mod support;

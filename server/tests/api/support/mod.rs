@@ -2,6 +2,7 @@ mod app;
 mod client;
 mod clock;
 mod database;
+pub mod messaging;
 mod social;
 mod socket;
 mod user;

@@ -1,0 +1,15 @@
+mod access;
+mod annotations;
+mod attachments;
+mod concurrency;
+mod conversation_list;
+mod deletion;
+mod fixtures;
+mod groups;
+mod history;
+mod membership;
+mod presence;
+mod push;
+mod receipts;
+mod sending;
+mod server_entries;

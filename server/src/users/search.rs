@@ -152,7 +152,9 @@ async fn list_users_by_phone(
     let rows = sqlx::query!(
         r#"SELECT phone, to_user_summary(users) AS "user!: UserSummary"
            FROM users
-           WHERE phone = ANY($2) AND id <> $1"#,
+           WHERE phone = ANY($2) AND id <> $1
+             AND (phone_visibility = 'everyone'
+                  OR (phone_visibility = 'friends' AND are_friends(id, $1)))"#,
         caller_id,
         &phones,
     )

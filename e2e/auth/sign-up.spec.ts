@@ -42,7 +42,7 @@ test('a username that differs only in case is taken', async ({
   );
 });
 
-test('five wrong codes lead to a wait message', async ({
+test('a sixth wrong code leads to a wait message', async ({
   server,
   openPhone,
   t,
@@ -51,7 +51,7 @@ test('five wrong codes lead to a wait message', async ({
   await pressButton(page, 'Create account');
   await submitSignUp(page, t, ana);
 
-  await submitWrongCodes(page, t, await server.waitForCode(ana.phone), 5);
+  await submitWrongCodes(page, t, await server.waitForCode(ana.phone), 6);
 
   await expect(page.getByRole('alert')).toHaveText(
     'Too many attempts. Try again in 5 minutes.',

@@ -43,7 +43,8 @@ test('sign-up', async ({ server, openPhone, t }) => {
   await submitWrongCodes(page, t, emailCode, 1);
   await captureScreen(page, 'auth/email-code-wrong');
 
-  await submitWrongCodes(page, t, emailCode, 4);
+  await submitWrongCodes(page, t, emailCode, 5);
+  await expect(page.getByRole('button', { disabled: true })).toBeVisible();
   await captureScreen(page, 'auth/email-code-wait');
 });
 

@@ -31,7 +31,7 @@ export const common = {
   justNow: 'Just now',
   minutesAgo: '{{minutes}} min ago',
   hoursAgo: '{{hours}} h ago',
-  offline: "You're offline. Some things may be out of date.",
+  offline: "You're offline. Showing what's saved.",
   offlineTitle: "You're offline",
   offlineDescription: "This will load as soon as you're connected again.",
   errorTitle: "That didn't load",

@@ -13,7 +13,7 @@ export const account: Catalog['account'] = {
     review: 'Conferir',
     title: 'Foi você?',
     description:
-      'Este aparelho pode ler suas novas mensagens. Se não for seu, remova-o e troque sua senha.',
+      'Este aparelho pode ler suas novas mensagens. Se não for seu, remova e troque sua senha.',
     acknowledge: 'Sim, fui eu',
     remove: 'Não, remover',
     removed: 'Aparelho removido. Agora troque sua senha.',

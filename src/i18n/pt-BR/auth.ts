@@ -48,7 +48,7 @@ export const auth: Catalog['auth'] = {
   code: {
     phoneTitle: 'Confira seu celular',
     emailTitle: 'Confira seu e-mail',
-    sentTo: 'Enviamos um código de 6 dígitos para',
+    sentTo: 'Enviamos um código para',
     change: 'Alterar',
     resendIn: 'Enviar novo código em {{time}}',
     resend: 'Enviar novo código',

@@ -33,7 +33,7 @@ export const common: Catalog['common'] = {
   justNow: 'Agora mesmo',
   minutesAgo: 'há {{minutes}} min',
   hoursAgo: 'há {{hours}} h',
-  offline: 'Você está sem internet. Algo pode estar desatualizado.',
+  offline: 'Sem internet. Mostrando o que está salvo.',
   offlineTitle: 'Você está sem internet',
   offlineDescription: 'Vamos carregar assim que a conexão voltar.',
   errorTitle: 'Não foi possível carregar',

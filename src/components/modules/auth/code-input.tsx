@@ -38,6 +38,7 @@ export function CodeInput({
     <OtpInput
       ref={inputRef}
       numberOfDigits={CODE_LENGTH}
+      hideStick
       focusColor={colors.primaryText}
       textProps={{ maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE }}
       textInputProps={{
@@ -83,6 +84,11 @@ const useStyles = createStyles(({ colors }) => {
     focusedCell: { backgroundColor: colors.background },
     digit: { fontFamily: fontFamilies.bold, fontSize: 26, color: colors.text },
     // Screen readers skip an input whose opacity is 0.
-    hiddenInput: { opacity: 0.02, color: 'transparent' },
+    hiddenInput: {
+      opacity: 0.02,
+      color: 'transparent',
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
   };
 });

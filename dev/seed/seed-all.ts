@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
 import type { TestLoginId } from '../test-logins/test-logins';
+import { seedChats } from './chats';
 import { seedFriends } from './friends';
 import type { SeedAccounts } from './seed-accounts';
 import { createTestUser, type TestUser } from './test-user';
@@ -8,7 +9,10 @@ import { createTestUser, type TestUser } from './test-user';
 export type SeededUsers = Record<TestLoginId, TestUser>;
 
 /** In order: a step may use what an earlier one created. */
-const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [seedFriends];
+const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
+  seedFriends,
+  seedChats,
+];
 
 /** Fills an empty dev server. The returned users are disconnected. */
 export async function seedAll(apiUrl: string): Promise<SeededUsers> {

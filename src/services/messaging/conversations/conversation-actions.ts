@@ -1,20 +1,22 @@
+import type { PickedMedia } from '@/platform/media';
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
-import type { PreparedMedia } from '@/services/media/types';
 
 import type { MessagingContext } from '../messaging-context';
 import type { ConversationList } from './conversation-list';
 
+const GROUP_PHOTO_MAX_EDGE_PX = 720;
+
 export interface NewGroup {
   name: string;
   memberIds: string[];
-  photo?: PreparedMedia | null;
+  photo?: PickedMedia | null;
 }
 
 export interface GroupChanges {
   name?: string;
   /** Null removes the photo. */
-  photo?: PreparedMedia | null;
+  photo?: PickedMedia | null;
 }
 
 /** Each action needs a connection, stores the server's answer and resolves to the conversation id. */
@@ -41,9 +43,18 @@ export function createConversationActions(
     return conversation.id;
   }
 
-  async function uploadPhoto({ file }: PreparedMedia): Promise<string> {
-    const upload = await media.uploadMedia({ purpose: 'group_photo', file });
-    return upload.ref;
+  async function uploadPhoto(picked: PickedMedia): Promise<string> {
+    const { file, thumbnail } = await media.preparePhoto(
+      picked,
+      GROUP_PHOTO_MAX_EDGE_PX,
+    );
+
+    try {
+      const upload = await media.uploadMedia({ purpose: 'group_photo', file });
+      return upload.ref;
+    } finally {
+      await media.staging.deleteFiles([file, thumbnail]);
+    }
   }
 
   return {

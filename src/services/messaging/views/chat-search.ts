@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { foldText } from '@/utils/fold-text';
 
 import type { StoredMessage } from '../history/stored-message';
 import type { ChatMessage, ChatSummary } from '../view-models';
@@ -16,10 +16,6 @@ export interface ChatSearchResults {
   chats: ChatSummary[];
   /** Newest first. */
   messages: MessageSearchResult[];
-}
-
-function foldText(text: string): string {
-  return deburr(text).toLowerCase();
 }
 
 // Each keystroke searches every cached message, so each is folded only once.

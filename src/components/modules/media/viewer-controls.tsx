@@ -2,12 +2,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { durationsMs, spacing } from '@/config/theme';
+import { spacing } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { ViewerPager } from './viewer-pager';
@@ -21,6 +24,7 @@ interface ViewerControlsProps {
   itemCount: number;
   onSelectIndex(index: number): void;
   onClose(): void;
+  opacity: DerivedValue<number>;
   /** Shown under the caption. */
   children: ReactNode;
 }
@@ -32,50 +36,52 @@ export function ViewerControls({
   itemCount,
   onSelectIndex,
   onClose,
+  opacity,
   children,
 }: ViewerControlsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View
-      entering={FadeIn.duration(durationsMs.fast)}
-      exiting={FadeOut.duration(durationsMs.fast)}
-      style={styles.container}
-    >
-      <LinearGradient
-        colors={[colors.scrim, 'transparent']}
-        style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
-      >
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          variant="overlay"
-          onPress={onClose}
-        />
-        <Text variant="label" numberOfLines={1} style={styles.title}>
-          {title}
-        </Text>
-        {itemCount > 1 && (
-          <ViewerPager
-            activeIndex={activeIndex}
-            itemCount={itemCount}
-            onSelectIndex={onSelectIndex}
+    <View style={styles.container}>
+      <Animated.View style={fadeStyle}>
+        <LinearGradient
+          colors={[colors.scrim, 'transparent']}
+          style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
+        >
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            variant="overlay"
+            onPress={onClose}
           />
-        )}
-      </LinearGradient>
+          <Text variant="label" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {itemCount > 1 && (
+            <ViewerPager
+              activeIndex={activeIndex}
+              itemCount={itemCount}
+              onSelectIndex={onSelectIndex}
+            />
+          )}
+        </LinearGradient>
+      </Animated.View>
 
-      <LinearGradient
-        colors={['transparent', colors.scrim, colors.scrim]}
-        style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
-      >
-        {caption ? (
-          <Text numberOfLines={MAX_CAPTION_LINE_COUNT}>{caption}</Text>
-        ) : null}
-        <View>{children}</View>
-      </LinearGradient>
-    </Animated.View>
+      <Animated.View style={fadeStyle}>
+        <LinearGradient
+          colors={['transparent', colors.scrim, colors.scrim]}
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {caption ? (
+            <Text numberOfLines={MAX_CAPTION_LINE_COUNT}>{caption}</Text>
+          ) : null}
+          {children}
+        </LinearGradient>
+      </Animated.View>
+    </View>
   );
 }
 

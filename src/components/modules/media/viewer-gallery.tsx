@@ -81,7 +81,7 @@ export function ViewerGallery({
         onVerticalPull={onVerticalPull}
       />
       {/* The gallery's gesture layer covers its pages, so every control is out here. */}
-      <Animated.View style={[styles.overlay, fadeStyle]}>
+      <View style={styles.overlay}>
         <ViewerStatus
           key={activeIndex}
           fileQuery={fileQuery}
@@ -95,6 +95,7 @@ export function ViewerGallery({
             itemCount={items.length}
             onSelectIndex={(index) => galleryRef.current?.setIndex(index)}
             onClose={onClose}
+            opacity={backdropOpacity}
           >
             {isVideoReady && (
               <VideoControls
@@ -105,7 +106,7 @@ export function ViewerGallery({
             )}
           </ViewerControls>
         )}
-      </Animated.View>
+      </View>
     </View>
   );
 }

@@ -23,7 +23,12 @@ interface ChatList {
 
 export function useChatList(filter: ChatFilter): ChatList {
   const { refreshList } = useMessaging();
-  const isListLoaded = useMessagingState((state) => state.isListLoaded);
+
+  // The list stays mounted under an open chat, which must render first.
+  const sources = useDeferredValue(useSummarySources());
+  const isListLoaded = useDeferredValue(
+    useMessagingState((state) => state.isListLoaded),
+  );
 
   // Once the list is loaded, socket events keep it current.
   const { status, error, retry } = useStoreLoad({
@@ -33,23 +38,13 @@ export function useChatList(filter: ChatFilter): ChatList {
     isEnabled: !isListLoaded,
   });
 
-  // The list stays mounted under an open chat, which must render first.
-  const sources = useSummarySources();
-  const deferredSources = useDeferredValue(sources);
   const [stabilize] = useState(() =>
     createListStabilizer<ChatSummary>(({ id }) => id),
   );
   const chats = useMemo(
-    () => stabilize(listChatSummaries(deferredSources, filter)),
-    [stabilize, deferredSources, filter],
+    () => stabilize(listChatSummaries(sources, filter)),
+    [stabilize, sources, filter],
   );
 
-  const isFirstResultPending =
-    chats.length === 0 && sources !== deferredSources;
-  return {
-    chats,
-    status: isFirstResultPending ? 'loading' : status,
-    error,
-    refresh: retry,
-  };
+  return { chats, status, error, refresh: retry };
 }

@@ -5,19 +5,20 @@ import { useMessaging, useMessagingState } from './use-messaging';
 /** Marks messages as read while `isReading` holds and they are in the loaded history. */
 export function useMarkRead(conversationId: string, isReading: boolean): void {
   const { markRead } = useMessaging();
-  const hasLoadedUnread = useMessagingState(({ conversations, histories }) => {
+  const unreadSequenceNumber = useMessagingState(({ conversations }) => {
     const conversation = conversations[conversationId];
-    const covered = histories[conversationId]?.coveredSequenceNumber ?? 0;
-    return (
-      conversation !== undefined &&
-      conversation.unreadCount > 0 &&
-      covered >= conversation.lastSequenceNumber
-    );
+    return conversation?.unreadCount ? conversation.lastSequenceNumber : null;
   });
+  const isLoaded = useMessagingState(
+    ({ histories }) =>
+      unreadSequenceNumber !== null &&
+      (histories[conversationId]?.coveredSequenceNumber ?? 0) >=
+        unreadSequenceNumber,
+  );
 
   useEffect(() => {
-    if (isReading && hasLoadedUnread) {
+    if (isReading && isLoaded) {
       markRead(conversationId);
     }
-  }, [isReading, hasLoadedUnread, markRead, conversationId]);
+  }, [isReading, isLoaded, unreadSequenceNumber, markRead, conversationId]);
 }

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { AccountContext } from '@/services/account/account-context';
 import { logError } from '@/utils/log-error';
+import { createTaskQueue } from '@/utils/task-queue';
 
 interface Persistence<State> {
   store: StoreApi<State>;
@@ -21,11 +22,9 @@ export function persistOnChange<State>(
 ): void {
   let savedState = store.getState();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  const enqueueTask = createTaskQueue();
 
-  async function flushChanges(): Promise<void> {
-    clearTimeout(timer);
-    timer = undefined;
-
+  async function saveState(): Promise<void> {
     const state = store.getState();
     try {
       await save(state, savedState);
@@ -33,6 +32,12 @@ export function persistOnChange<State>(
     } catch (error) {
       logError('Saving messaging state failed', error);
     }
+  }
+
+  function flushChanges(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+    return enqueueTask(saveState);
   }
 
   const unsubscribeStore = store.subscribe(() => {

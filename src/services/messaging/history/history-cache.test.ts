@@ -36,7 +36,7 @@ function storeHistories({ chatCount, messageCount, textLength }) {
         ...conversations,
         [id]: { ...scenario.getConversation(), id },
       },
-      histories: { ...histories, [id]: history },
+      histories: { ...histories, [id]: { ...history } },
     }));
   }
 }

@@ -16,6 +16,9 @@ const LIST_KEY = 'messaging:conversations';
 const HISTORY_KEY_PREFIX = 'messaging:history:';
 const SAVE_DELAY_MS = 300;
 
+/** The histories that equal their cached copy, and so need no write. */
+const savedHistories = new WeakSet<History>();
+
 interface CachedList {
   conversations: Record<string, StoredConversation>;
   /** The last message of each conversation, by conversation id. */
@@ -66,6 +69,7 @@ export async function readCachedHistory(
   }
 
   store.setState(({ users }) => ({ users: { ...cached.users, ...users } }));
+  savedHistories.add(cached.history);
   return cached.history;
 }
 
@@ -102,8 +106,9 @@ export async function startHistoryCache(
     const recentIds = listRecentConversationIds(state);
     for (const id of recentIds) {
       const history = state.histories[id] ?? EMPTY_HISTORY;
-      const isChanged = history !== savedState.histories[id];
-      if (isChanged && history.coveredSequenceNumber !== null) {
+      const isLoaded = history.coveredSequenceNumber !== null;
+      if (isLoaded && !savedHistories.has(history)) {
+        savedHistories.add(history);
         await cache.set(
           HISTORY_KEY_PREFIX + id,
           toCachedHistory(state, history),

@@ -1,5 +1,7 @@
 import { difference, uniq } from 'es-toolkit';
 
+import { hasSameItems } from '@/utils/has-same-items';
+
 import { MAX_CACHED_MESSAGE_COUNT } from '../limits';
 import {
   applyChange,
@@ -63,17 +65,18 @@ export function mergeEntries(
 /** Messages below `nextBefore` are dropped, since they would follow a hole. */
 export function applyEntries(history: History, entries: Entry[]): History {
   const lowerBound = history.nextBefore ?? 0;
+  const messages = mergeEntries(history.messages, entries).filter(
+    (message) => message.sequenceNumber >= lowerBound,
+  );
+  const quotedMessages = mergeEntries(
+    history.quotedMessages,
+    entries.filter(isMessageChange),
+  );
 
-  return {
-    ...history,
-    messages: mergeEntries(history.messages, entries).filter(
-      (message) => message.sequenceNumber >= lowerBound,
-    ),
-    quotedMessages: mergeEntries(
-      history.quotedMessages,
-      entries.filter(isMessageChange),
-    ),
-  };
+  return hasSameItems(messages, history.messages) &&
+    hasSameItems(quotedMessages, history.quotedMessages)
+    ? history
+    : { ...history, messages, quotedMessages };
 }
 
 /** Advances the covered number only when `sequenceNumber` leaves no gap. */

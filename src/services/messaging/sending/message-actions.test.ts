@@ -90,6 +90,16 @@ it('never sends a message that was deleted while queued', async () => {
   expect(scenario.getTexts()).toEqual([]);
 });
 
+it('discards a refused message without a request', async () => {
+  scenario.server.sendFaults.push('not_member');
+  const messageId = scenario.actions.sendText('Oi');
+  await scenario.waitForQueue();
+
+  scenario.actions.deleteMessage(messageId);
+
+  expect(scenario.account.messaging.queueStore.getState().items).toEqual([]);
+});
+
 it('deletes a queued message that the server stored without an ack', async () => {
   scenario.server.sendFaults.push('lose_ack');
   const messageId = scenario.actions.sendText('Oi');

@@ -27,7 +27,12 @@ export interface MessageActions {
 }
 
 /** Recipients would show a message outside these limits as unreadable. */
-function assertInRange(name: string, value: number, min: number, max: number) {
+function assertInRange(
+  name: string,
+  value: number,
+  min: number,
+  max: number,
+): void {
   if (value < min || value > max) {
     throw new RangeError(`${name} is ${value}, expected ${min} to ${max}`);
   }
@@ -40,7 +45,7 @@ function parseText(text: string, minLength: number): string {
 }
 
 export function createMessageActions(
-  { store, media }: MessagingContext,
+  { store, queueStore, media }: MessagingContext,
   queue: SendQueue,
   conversationId: string,
 ): MessageActions {
@@ -86,6 +91,10 @@ export function createMessageActions(
     },
 
     deleteMessage(targetMessageId) {
+      const failure = queueStore
+        .getState()
+        .items.find(({ id }) => id === targetMessageId)?.failure;
+
       queue.removeItems(
         (item) =>
           item.id === targetMessageId ||
@@ -95,11 +104,13 @@ export function createMessageActions(
         .deleteGroups([getMediaCacheGroup(targetMessageId)])
         .catch(reportBackgroundError);
 
-      // Sent for a queued message too: its ack may have been lost.
-      queue.enqueueAction(conversationId, {
-        kind: 'deletion',
-        targetMessageId,
-      });
+      // Unless it was refused, a queued message may be on the server, with its ack lost.
+      if (!failure || failure === 'expired') {
+        queue.enqueueAction(conversationId, {
+          kind: 'deletion',
+          targetMessageId,
+        });
+      }
     },
   };
 }

@@ -1,5 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
+import { hasSameItems } from '@/utils/has-same-items';
+
 /**
  * Returns a function that takes a rebuilt list and reuses each equal item of the
  * previous one, and the whole list if nothing changed. A memoized row then
@@ -18,10 +20,7 @@ export function createListStabilizer<Item>(
       replaceEqualDeep(previousByKey.get(getKey(item)), item),
     );
 
-    const isUnchanged =
-      stableItems.length === previousItems.length &&
-      stableItems.every((item, index) => item === previousItems[index]);
-    if (!isUnchanged) {
+    if (!hasSameItems(stableItems, previousItems)) {
       previousItems = stableItems;
     }
     return previousItems;

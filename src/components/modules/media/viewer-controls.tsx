@@ -48,7 +48,7 @@ export function ViewerControls({
     <View style={styles.container}>
       <Animated.View style={fadeStyle}>
         <LinearGradient
-          colors={[colors.scrim, 'transparent']}
+          colors={[colors.scrim, colors.scrim, 'transparent']}
           style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
         >
           <IconButton

@@ -17,7 +17,7 @@ import { ViewerStatus } from './viewer-status';
 
 /** The active page and one on each side. */
 const MOUNTED_PAGE_COUNT = 3;
-const MAX_ZOOM_SCALE = 8;
+const MAX_ZOOM_SCALE = 4;
 
 export interface ViewerGalleryProps {
   items: MediaItem[];

@@ -206,7 +206,13 @@ $$;
 CREATE FUNCTION get_message_status(status_conversation_id uuid, author_id uuid)
 RETURNS TABLE (delivered_sequence_number bigint, read_sequence_number bigint)
 LANGUAGE sql STABLE PARALLEL SAFE AS $$
-    SELECT coalesce(min(delivered_sequence_number), 0), coalesce(min(read_sequence_number), 0)
-    FROM conversation_members
-    WHERE conversation_id = status_conversation_id AND is_current AND user_id <> author_id
+    WITH other_member AS NOT MATERIALIZED (
+        SELECT delivered_sequence_number AS delivered, read_sequence_number AS read
+        FROM conversation_members
+        WHERE conversation_id = status_conversation_id AND is_current AND user_id <> author_id
+    )
+    -- With min(), the planner would scan all members: it expects the two of a direct conversation.
+    SELECT
+        coalesce((SELECT delivered FROM other_member ORDER BY delivered LIMIT 1), 0),
+        coalesce((SELECT read FROM other_member ORDER BY read LIMIT 1), 0)
 $$;

@@ -71,13 +71,13 @@ checked AS (
         END AS outcome
     FROM send
     JOIN devices sender_device ON sender_device.id = send.sender_device_id
-    LEFT JOIN messages original ON original.id = send.id
     LEFT JOIN conversations conversation ON conversation.id = send.conversation_id
     LEFT JOIN conversation_members sender
         ON sender.conversation_id = send.conversation_id AND sender.user_id = send.sender_id
-    LEFT JOIN messages target
-        ON target.id = send.target_message_id
-        AND target.conversation_id = send.conversation_id
+    -- LIMIT keeps these two on the primary key, also in a plan made while the table is small.
+    LEFT JOIN LATERAL (SELECT * FROM messages WHERE id = send.id LIMIT 1) original ON true
+    LEFT JOIN LATERAL (SELECT * FROM messages WHERE id = send.target_message_id LIMIT 1) target
+        ON target.conversation_id = send.conversation_id
         AND is_receiptable(target.kind, target.deleted_at)
         AND sender.sequence_ranges @> target.sequence_number
     CROSS JOIN LATERAL (

@@ -46,7 +46,11 @@ impl MediaStore {
     ) -> anyhow::Result<()> {
         let mut source = tokio::fs::File::open(source_path).await?;
         let mut writer = BufWriter::new(self.0.clone(), get_object_path(media_ref, rendition));
-        tokio::io::copy(&mut source, &mut writer).await?;
+        if let Err(error) = tokio::io::copy(&mut source, &mut writer).await {
+            // S3 keeps the parts of an unfinished multipart upload until it is aborted.
+            writer.abort().await?;
+            return Err(error.into());
+        }
 
         Ok(writer.shutdown().await?)
     }

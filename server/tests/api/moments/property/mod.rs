@@ -2,8 +2,10 @@
 
 mod comparison;
 mod model;
+mod moment_operations;
 mod operations;
 mod simulation;
+mod user_operations;
 
 use proptest::test_runner::{Config, RngSeed, TestRunner};
 

@@ -123,3 +123,55 @@ impl<T> Page<T> {
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use serde_json::json;
+
+    use super::*;
+
+    fn create_cursor(seconds: &i64) -> Cursor {
+        Cursor {
+            timestamp: DateTime::from_timestamp(*seconds, 123_456_000).unwrap(),
+            id: Uuid::nil(),
+        }
+    }
+
+    fn create_page(rows: Vec<i64>, limit: u16) -> Page<i64> {
+        let query = serde_json::from_value(json!({ "limit": limit })).unwrap();
+
+        Page::from_rows(rows, &query, create_cursor)
+    }
+
+    #[test]
+    fn points_the_cursor_at_the_last_returned_item() {
+        let page = create_page(vec![30, 20, 10], 2);
+
+        assert_eq!(page.items, [30, 20]);
+        assert_eq!(page.next_cursor, Some(create_cursor(&20)));
+    }
+
+    #[test]
+    fn gives_a_full_last_page_no_cursor() {
+        assert_eq!(create_page(vec![30, 20], 2).next_cursor, None);
+    }
+
+    #[test]
+    fn cursor_keeps_microseconds() {
+        let cursor = create_cursor(&1_900_000_000);
+
+        assert_eq!(Cursor::try_from(String::from(cursor)), Ok(cursor));
+    }
+
+    #[test]
+    fn rejects_an_invalid_limit_or_cursor() {
+        for query in [
+            json!({ "limit": 0 }),
+            json!({ "limit": 101 }),
+            json!({ "cursor": "abc" }),
+            json!({ "cursor": format!("-1_{}", Uuid::nil()) }),
+        ] {
+            assert!(serde_json::from_value::<PageQuery>(query).is_err());
+        }
+    }
+}

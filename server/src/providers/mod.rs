@@ -8,6 +8,7 @@ mod sms;
 use std::sync::Arc;
 
 use clap::Args;
+use clap::builder::NonEmptyStringValueParser;
 use lettre::message::Mailbox;
 use url::Url;
 
@@ -34,7 +35,7 @@ pub struct ProviderConfig {
     sms_url: Url,
 
     /// Bearer token for SMS_URL.
-    #[arg(long, env, hide_env_values = true)]
+    #[arg(long, env, hide_env_values = true, value_parser = NonEmptyStringValueParser::new())]
     sms_token: String,
 
     /// URL that receives a POST for each push notification.
@@ -42,7 +43,7 @@ pub struct ProviderConfig {
     push_url: Url,
 
     /// Bearer token for PUSH_URL.
-    #[arg(long, env, hide_env_values = true)]
+    #[arg(long, env, hide_env_values = true, value_parser = NonEmptyStringValueParser::new())]
     push_token: String,
 }
 

@@ -1,5 +1,6 @@
 //! Integration tests: the real router and a real PostgreSQL database, with fake providers.
 
+mod accounts;
 mod foundation;
 mod friends;
 mod media;

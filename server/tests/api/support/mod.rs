@@ -19,7 +19,7 @@ pub use socket::TestSocket;
 pub use user::{TEST_PASSWORD, TestUser};
 
 /// Reached only by a failing test.
-const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
 const POLL_INTERVAL: Duration = Duration::from_millis(10);
 
 pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
@@ -32,4 +32,11 @@ pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
     tokio::time::timeout(WAIT_TIMEOUT, poll_condition)
         .await
         .expect("condition was not met before the timeout");
+}
+
+/// Returns the six-digit code in the text of an SMS or email.
+pub fn extract_code(text: &str) -> String {
+    let mut numbers = text.split(|character: char| !character.is_ascii_digit());
+
+    numbers.find(|number| number.len() == 6).unwrap().to_owned()
 }

@@ -1,0 +1,11 @@
+mod device_limit;
+mod devices;
+mod flows;
+mod profile;
+mod reset;
+mod reset_page;
+mod search;
+mod sessions;
+mod signin;
+mod signup;
+mod signup_codes;

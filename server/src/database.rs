@@ -4,9 +4,10 @@ use std::time::Duration;
 
 use anyhow::Context;
 use apalis_postgres::PostgresStorage;
+use futures_util::{FutureExt, TryFutureExt};
 use sqlx::migrate::Migrator;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Connection, PgConnection, PgPool};
+use sqlx::{Connection, Executor, PgConnection, PgPool};
 
 use crate::config::Config;
 
@@ -47,6 +48,8 @@ pub fn create_pool(config: &Config) -> sqlx::Result<PgPool> {
         .max_connections(config.database_pool_size.get())
         .acquire_timeout(Duration::from_secs(10))
         .test_before_acquire(false)
+        // Compiling a query costs more than any of these short queries takes.
+        .after_connect(|connection, _| connection.execute("SET jit = off").map_ok(drop).boxed())
         .connect_lazy(&config.database_url)
 }
 

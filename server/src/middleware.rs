@@ -79,7 +79,7 @@ async fn log_request(route: Option<MatchedPath>, request: Request, next: Next) -
     tracing::info!(
         parent: &span,
         status = response.status().as_u16(),
-        duration_ms = started_at.elapsed().as_secs_f64() * 1000.0,
+        duration_ms = started_at.elapsed().as_micros() as f64 / 1000.0,
         "request completed"
     );
 

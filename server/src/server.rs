@@ -18,6 +18,7 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 /// Serves the API plus `extra_routes` and runs the jobs, until SIGINT or SIGTERM.
 pub async fn run_until_signal(state: AppState, extra_routes: Router) -> anyhow::Result<()> {
+    let signal = listen_for_signal()?;
     let address = SocketAddr::new(state.config.host, state.config.port);
     let listener = TcpListener::bind(address)
         .await
@@ -32,7 +33,7 @@ pub async fn run_until_signal(state: AppState, extra_routes: Router) -> anyhow::
         )
     };
     let shutdown_deadline = async {
-        wait_for_signal().await?;
+        signal.await;
         tracing::info!("shutting down");
         shutdown.cancel();
         tokio::time::sleep(SHUTDOWN_TIMEOUT).await;
@@ -89,19 +90,25 @@ pub fn report_exit(result: anyhow::Result<()>) -> ExitCode {
     }
 }
 
+/// Installs the signal handlers at once, and returns a future that waits for the first signal.
 #[cfg(unix)]
-async fn wait_for_signal() -> std::io::Result<()> {
+fn listen_for_signal() -> std::io::Result<impl Future<Output = Option<()>>> {
     use tokio::signal::unix::{SignalKind, signal};
 
+    let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
 
-    tokio::select! {
-        result = tokio::signal::ctrl_c() => result,
-        _ = terminate.recv() => Ok(()),
-    }
+    Ok(async move {
+        tokio::select! {
+            received = interrupt.recv() => received,
+            received = terminate.recv() => received,
+        }
+    })
 }
 
-#[cfg(not(unix))]
-async fn wait_for_signal() -> std::io::Result<()> {
-    tokio::signal::ctrl_c().await
+#[cfg(windows)]
+fn listen_for_signal() -> std::io::Result<impl Future<Output = Option<()>>> {
+    let mut interrupt = tokio::signal::windows::ctrl_c()?;
+
+    Ok(async move { interrupt.recv().await })
 }

@@ -1,5 +1,6 @@
 //! The development server: the real API with fake providers, and defaults for every setting.
 
+use std::io::IsTerminal;
 use std::process::ExitCode;
 use std::sync::Arc;
 
@@ -32,6 +33,7 @@ async fn run_server() -> anyhow::Result<()> {
     load_env_file()?;
     tracing_subscriber::fmt()
         .compact()
+        .with_ansi(std::io::stdout().is_terminal())
         .with_env_filter(create_log_filter())
         .init();
 

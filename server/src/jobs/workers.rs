@@ -21,6 +21,7 @@ const POLL_INTERVAL: Duration = Duration::from_secs(1);
 /// The jobs of a killed worker run again after `HEARTBEAT_INTERVAL * MAX_MISSED_HEARTBEATS`.
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
 const MAX_MISSED_HEARTBEATS: usize = 4;
+const RESTART_DELAY: Duration = Duration::from_secs(2);
 
 /// Runs the queued and periodic jobs until `shutdown`, then waits for those in progress.
 pub async fn run_workers(
@@ -28,46 +29,69 @@ pub async fn run_workers(
     state: AppState,
     shutdown: CancellationToken,
 ) -> anyhow::Result<()> {
-    let mut monitor = Monitor::new().should_restart(|worker, error| {
-        tracing::warn!(worker = worker.name(), %error, "restarting a job worker");
-        true
-    });
-
+    let mut periodic_workers = Monitor::new();
     for job in std::mem::take(&mut registry.periodic_jobs) {
-        monitor = register_periodic_worker(monitor, job, state.clone())?;
+        periodic_workers = register_periodic_worker(periodic_workers, job, state.clone())?;
     }
 
-    register_queue_worker(monitor, Arc::new(registry), state)
-        .run_with_signal(async {
-            shutdown.cancelled().await;
-            Ok(())
-        })
-        .await?;
+    let (result, ()) = tokio::join!(
+        periodic_workers.run_with_signal(wait_for_shutdown(shutdown.clone())),
+        supervise_queue_worker(Arc::new(registry), state, shutdown),
+    );
 
-    Ok(())
+    Ok(result?)
 }
 
-fn register_queue_worker(monitor: Monitor, registry: Arc<JobRegistry>, state: AppState) -> Monitor {
-    monitor.register(move |_restart_count| {
-        let config = Config::default()
-            .queue(QUEUE_NAME)
-            .heartbeat_interval(HEARTBEAT_INTERVAL)
-            .missed_heartbeats(MAX_MISSED_HEARTBEATS);
-        let backend = PostgresStorage::<QueuedJob>::new(&state.db)
-            .with_config(config)
-            .with_pubsub()
-            .poll_with_interval(POLL_INTERVAL);
-        let backoff = ExponentialBackoff::default().initial_interval(FIRST_RETRY_DELAY);
+/// The worker stops when it loses the database. `Monitor` would restart it with no delay, which
+/// floods the log and PostgreSQL for as long as the outage lasts.
+async fn supervise_queue_worker(
+    registry: Arc<JobRegistry>,
+    state: AppState,
+    shutdown: CancellationToken,
+) {
+    while !shutdown.is_cancelled() {
+        if let Err(error) =
+            run_queue_worker(registry.clone(), state.clone(), shutdown.clone()).await
+        {
+            tracing::warn!(%error, "the job queue worker stopped");
+            shutdown
+                .run_until_cancelled(tokio::time::sleep(RESTART_DELAY))
+                .await;
+        }
+    }
+}
 
-        WorkerBuilder::new(format!("{QUEUE_NAME}-{}", Uuid::new_v4()))
-            .backend(backend)
-            .concurrency(MAX_CONCURRENT_JOBS)
-            .retry(RetryPolicy::default().backoff(backoff))
-            .catch_panic()
-            .data(registry.clone())
-            .data(state.clone())
-            .build(run_queued_job)
-    })
+async fn run_queue_worker(
+    registry: Arc<JobRegistry>,
+    state: AppState,
+    shutdown: CancellationToken,
+) -> Result<(), WorkerError> {
+    let config = Config::default()
+        .queue(QUEUE_NAME)
+        .heartbeat_interval(HEARTBEAT_INTERVAL)
+        .missed_heartbeats(MAX_MISSED_HEARTBEATS);
+    let backend = PostgresStorage::<QueuedJob>::new(&state.db)
+        .with_config(config)
+        .with_pubsub()
+        .poll_with_interval(POLL_INTERVAL);
+    let backoff = ExponentialBackoff::default().initial_interval(FIRST_RETRY_DELAY);
+
+    WorkerBuilder::new(format!("{QUEUE_NAME}-{}", Uuid::new_v4()))
+        .backend(backend)
+        .concurrency(MAX_CONCURRENT_JOBS)
+        .retry(RetryPolicy::default().backoff(backoff))
+        .catch_panic()
+        .data(registry)
+        .data(state)
+        .build(run_queued_job)
+        .run_until(wait_for_shutdown(shutdown))
+        .await
+}
+
+async fn wait_for_shutdown(shutdown: CancellationToken) -> std::io::Result<()> {
+    shutdown.cancelled().await;
+
+    Ok(())
 }
 
 async fn run_queued_job(

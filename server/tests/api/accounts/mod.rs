@@ -1,6 +1,6 @@
 mod device_limit;
 mod devices;
-mod flows;
+pub mod flows;
 mod profile;
 mod reset;
 mod reset_page;

@@ -10,6 +10,7 @@ use tokio::io::{AsyncBufReadExt, AsyncReadExt, BufReader};
 use tokio::process::{Child, ChildStdout, Command};
 
 use super::mock_servers::MockHttpServer;
+use crate::accounts::flows::create_signup_details;
 use crate::support::*;
 
 /// Has every required setting, and an empty working directory so that no `.env` is read.
@@ -104,13 +105,7 @@ impl ServerProcess {
 
     /// Returns the sign-up's id.
     async fn start_signup(&self) -> Value {
-        let details = json!({
-            "phone": "+5511987654321",
-            "email": "joao@example.com",
-            "username": "joao",
-            "password": TEST_PASSWORD,
-            "locale": "en",
-        });
+        let details = create_signup_details(json!({}));
 
         self.client
             .post("/auth/signup", details)
@@ -177,6 +172,31 @@ async fn retries_a_failed_delivery_with_a_new_code() {
         .post("/auth/verify-phone", request)
         .await
         .assert_error(422, "invalid_code");
+}
+
+#[tokio::test]
+async fn delivers_a_job_after_losing_its_database_connections() {
+    let app = TestApp::start().await;
+    let mut server = ServerProcess::start(&app).await;
+    server.start_signup().await;
+    server.wait_for_code().await;
+
+    sqlx::query(
+        "SELECT pg_terminate_backend(pid, 5000)
+         FROM pg_stat_activity
+         WHERE datname = current_database() AND pid <> pg_backend_pid()",
+    )
+    .execute(&app.state.db)
+    .await
+    .unwrap();
+    let details = create_signup_details(json!({ "phone": "+5521912345678" }));
+    app.client
+        .post("/auth/signup", details)
+        .await
+        .expect_success();
+
+    wait_until(async || server.provider.wait_for_request().await.body["to"] == "+5521912345678")
+        .await;
 }
 
 #[tokio::test]

@@ -4,6 +4,7 @@ import { useSessionState } from '@/hooks/app/use-session-state';
 
 import { accountScreens } from './areas/account';
 import { authScreens, passwordResetScreens } from './areas/auth';
+import { chatsScreens } from './areas/chats';
 import { friendsScreens } from './areas/friends';
 import { PhoneTabs, tabPaths } from './phone-tabs';
 
@@ -24,6 +25,7 @@ export const phoneStack = createNativeStackNavigator({
       screens: {
         Tabs: { screen: PhoneTabs, linking: { screens: tabPaths } },
         ...accountScreens,
+        ...chatsScreens,
         ...friendsScreens,
       },
     },

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/components/common/tab-bar';
 import { useLocaleSync } from '@/hooks/account/use-locale-sync';
 import { useFriendSummary } from '@/hooks/friends/use-friend-summary';
+import { useUnreadChatCount } from '@/hooks/messaging/use-unread-chat-count';
 import { MeScreen } from '@/screens/account/me-screen';
+import { ChatsScreen } from '@/screens/chats/chats-screen';
 
 import type { TabRoutes } from './routes';
 
@@ -19,6 +21,7 @@ export const tabPaths: Record<keyof TabRoutes, string> = {
 export function PhoneTabs(): ReactElement {
   const { t } = useTranslation();
   const { data: friendSummary } = useFriendSummary();
+  const unreadChatCount = useUnreadChatCount();
 
   useLocaleSync();
 
@@ -27,6 +30,11 @@ export function PhoneTabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{ title: t('tabs.chats'), tabBarBadge: unreadChatCount }}
+      />
       <Tab.Screen
         name="Me"
         component={MeScreen}

@@ -5,6 +5,7 @@ import type {
 
 import type { AccountRoutes } from './areas/account';
 import type { AuthRoutes, PasswordResetRoutes } from './areas/auth';
+import type { ChatsRoutes } from './areas/chats';
 import type { FriendsRoutes } from './areas/friends';
 
 export type TabRoutes = {
@@ -17,6 +18,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & AccountRoutes &
   AuthRoutes &
+  ChatsRoutes &
   FriendsRoutes &
   PasswordResetRoutes;
 

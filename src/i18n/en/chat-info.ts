@@ -9,6 +9,8 @@ export const chatInfo = {
     'Messages in this chat are end-to-end encrypted. Only its members can read them.',
   group: {
     rename: 'Change group name',
+    subtitle: 'End-to-end encrypted group',
+    photo: 'Group photo',
     changePhoto: 'Change group photo',
     removePhoto: 'Remove group photo',
     addMembers: 'Add members',
@@ -37,6 +39,7 @@ export const chatInfo = {
     read: 'Read by',
     delivered: 'Delivered to',
     sent: 'Waiting for delivery',
+    noRecipientsTitle: 'No recipients',
     noRecipients: 'Nobody else in this chat can read this message.',
   },
   safetyNumber: {

@@ -26,6 +26,7 @@ export const chats = {
     unreadCount_one: '{{count}} unread message',
     unreadCount_other: '{{count}} unread messages',
     senderPrefix: '{{name}}: {{text}}',
+    earlierMessages: 'Earlier messages are on your other device',
     noMessages: 'No messages yet',
   },
   typing: {
@@ -50,6 +51,7 @@ export const chats = {
     searchPlaceholder: 'Name or username',
     friends: 'Friends',
     contacts: 'Contacts on Ciranda',
+    recent: 'Recent chats',
     results: 'People on Ciranda',
     emptyTitle: 'Nobody found',
     emptyDescription:
@@ -69,19 +71,14 @@ export const chats = {
     errorTitle: "We couldn't check your contacts",
   },
   group: {
-    membersTitle: 'Who is in the group?',
-    membersHint: 'Choose at least 2 people',
+    membersHint: 'Choose at least {{count}} people',
     selectedCount_one: '{{count}} person selected',
     selectedCount_other: '{{count}} people selected',
-    removeSelected: 'Remove {{name}}',
+    alreadyMember: 'Already in the group',
     limitReached: 'A group can have up to {{count}} members.',
-    noPeopleTitle: 'Find people to add',
-    noPeopleDescription:
-      'Search by username. Your friends and recent chats will appear here.',
     name: 'Group name',
     nameRequired: 'Give the group a name.',
     nameTooLong: 'Use up to {{count}} characters.',
-    choosePhoto: 'Choose group photo',
     create: 'Create group',
   },
 };

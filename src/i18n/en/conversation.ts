@@ -55,7 +55,7 @@ export const conversation = {
   actionFailure: {
     edit: "We couldn't edit the message.",
     reaction: "We couldn't save your reaction.",
-    delete: "We couldn't delete the message.",
+    deletion: "We couldn't delete the message.",
   },
   actions: {
     title: 'Message',
@@ -96,10 +96,10 @@ export const conversation = {
     tooLong_one: 'This message is {{count}} character too long.',
     tooLong_other: 'This message is {{count}} characters too long.',
   },
-  stranger: {
-    notFriends: "{{name}} isn't in your friends.",
-    requestSent: 'Friend request sent to {{name}}.',
-    requestReceived: '{{name}} wants to be your friend.',
+  nonFriend: {
+    none: "{{name}} isn't in your friends.",
+    request_sent: 'Friend request sent to {{name}}.',
+    request_received: '{{name}} wants to be your friend.',
     addFriend: 'Add friend',
     accept: 'Accept',
     block: 'Block',

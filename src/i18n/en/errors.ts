@@ -12,6 +12,11 @@ export const errors = {
   username_taken: 'That username is taken. Try another one.',
   phone_taken: 'This phone number already has an account.',
   email_taken: 'This email already has an account.',
+  not_member: "You're no longer in this group.",
+  admin_required: 'Only an admin can do that.',
+  group_full: 'A group can have up to 256 members.',
+  recipient_has_no_device: 'This person has no device signed in.',
+  server_overloaded: 'Ciranda is very busy right now. Try again in a moment.',
   invalid_code: "That code isn't right. Check it and try again.",
   code_expired: 'That code has expired. Send a new one.',
   signup_expired:

@@ -2,11 +2,11 @@ export const privacy = {
   title: 'Privacy',
   lastSeen: {
     title: 'Who can see my last seen',
-    footer: "This also controls who sees when you're online.",
+    description: "This also controls who sees when you're online.",
   },
   phone: {
     title: 'Who can find me by phone',
-    footer:
+    description:
       'Applies to people who have your number in their contacts. Anyone can find you by username.',
   },
   options: {

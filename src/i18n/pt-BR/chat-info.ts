@@ -11,6 +11,8 @@ export const chatInfo: Catalog['chatInfo'] = {
     'As mensagens desta conversa têm criptografia de ponta a ponta. Só quem participa pode ler.',
   group: {
     rename: 'Mudar nome do grupo',
+    subtitle: 'Grupo com criptografia de ponta a ponta',
+    photo: 'Foto do grupo',
     changePhoto: 'Mudar foto do grupo',
     removePhoto: 'Remover foto do grupo',
     addMembers: 'Adicionar participantes',
@@ -39,6 +41,7 @@ export const chatInfo: Catalog['chatInfo'] = {
     read: 'Lida por',
     delivered: 'Entregue a',
     sent: 'Aguardando entrega',
+    noRecipientsTitle: 'Nenhum destinatário',
     noRecipients: 'Ninguém mais nesta conversa pode ler esta mensagem.',
   },
   safetyNumber: {

@@ -28,6 +28,7 @@ export const chats: Catalog['chats'] = {
     unreadCount_one: '{{count}} mensagem não lida',
     unreadCount_other: '{{count}} mensagens não lidas',
     senderPrefix: '{{name}}: {{text}}',
+    earlierMessages: 'Mensagens anteriores estão no seu outro aparelho',
     noMessages: 'Nenhuma mensagem ainda',
   },
   typing: {
@@ -52,6 +53,7 @@ export const chats: Catalog['chats'] = {
     searchPlaceholder: 'Nome ou nome de usuário',
     friends: 'Amigos',
     contacts: 'Contatos no Ciranda',
+    recent: 'Conversas recentes',
     results: 'Pessoas no Ciranda',
     emptyTitle: 'Ninguém encontrado',
     emptyDescription:
@@ -71,19 +73,14 @@ export const chats: Catalog['chats'] = {
     errorTitle: 'Não foi possível conferir seus contatos',
   },
   group: {
-    membersTitle: 'Quem participa do grupo?',
-    membersHint: 'Escolha pelo menos 2 pessoas',
+    membersHint: 'Escolha pelo menos {{count}} pessoas',
     selectedCount_one: '{{count}} pessoa selecionada',
     selectedCount_other: '{{count}} pessoas selecionadas',
-    removeSelected: 'Remover {{name}}',
+    alreadyMember: 'Já está no grupo',
     limitReached: 'Um grupo pode ter até {{count}} participantes.',
-    noPeopleTitle: 'Encontre pessoas para adicionar',
-    noPeopleDescription:
-      'Busque pelo nome de usuário. Seus amigos e conversas recentes aparecem aqui.',
     name: 'Nome do grupo',
     nameRequired: 'Dê um nome ao grupo.',
     nameTooLong: 'Use até {{count}} caracteres.',
-    choosePhoto: 'Escolher foto do grupo',
     create: 'Criar grupo',
   },
 };

@@ -57,7 +57,7 @@ export const conversation: Catalog['conversation'] = {
   actionFailure: {
     edit: 'Não foi possível editar a mensagem.',
     reaction: 'Não foi possível salvar sua reação.',
-    delete: 'Não foi possível apagar a mensagem.',
+    deletion: 'Não foi possível apagar a mensagem.',
   },
   actions: {
     title: 'Mensagem',
@@ -98,10 +98,10 @@ export const conversation: Catalog['conversation'] = {
     tooLong_one: 'Esta mensagem passou do limite em {{count}} caractere.',
     tooLong_other: 'Esta mensagem passou do limite em {{count}} caracteres.',
   },
-  stranger: {
-    notFriends: '{{name}} não está nos seus amigos.',
-    requestSent: 'Pedido de amizade enviado para {{name}}.',
-    requestReceived: '{{name}} enviou um pedido de amizade.',
+  nonFriend: {
+    none: '{{name}} não está nos seus amigos.',
+    request_sent: 'Pedido de amizade enviado para {{name}}.',
+    request_received: '{{name}} enviou um pedido de amizade.',
     addFriend: 'Adicionar',
     accept: 'Aceitar',
     block: 'Bloquear',

@@ -12,6 +12,12 @@ export const errors: Catalog['errors'] = {
   username_taken: 'Esse nome de usuário já está em uso. Tente outro.',
   phone_taken: 'Este celular já tem uma conta.',
   email_taken: 'Este e-mail já tem uma conta.',
+  not_member: 'Você não está mais neste grupo.',
+  admin_required: 'Só um admin pode fazer isso.',
+  group_full: 'Um grupo pode ter até 256 participantes.',
+  recipient_has_no_device: 'Esta pessoa não tem aparelho conectado.',
+  server_overloaded:
+    'O Ciranda está muito ocupado agora. Tente de novo em instantes.',
   invalid_code: 'Código incorreto. Confira e tente de novo.',
   code_expired: 'Esse código expirou. Peça um novo.',
   signup_expired: 'Este cadastro expirou. Confira seus dados para recomeçar.',

@@ -4,11 +4,11 @@ export const privacy: Catalog['privacy'] = {
   title: 'Privacidade',
   lastSeen: {
     title: 'Quem vê meu visto por último',
-    footer: 'Também define quem vê quando você está online.',
+    description: 'Também define quem vê quando você está online.',
   },
   phone: {
     title: 'Quem pode me encontrar pelo telefone',
-    footer:
+    description:
       'Vale para quem tem seu número nos contatos. Qualquer pessoa pode encontrar você pelo nome de usuário.',
   },
   options: {

@@ -47,6 +47,11 @@ export function MeScreen(): ReactElement {
             />
             <ListGroup>
               <FriendsLinkRow />
+              <ListRow
+                icon="lock-closed-outline"
+                title={t('privacy.title')}
+                onPress={() => navigation.navigate('Privacy')}
+              />
             </ListGroup>
             <ListGroup>
               <ListRow

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OfflineBanner } from '@/components/common/offline-banner';
+import { spacing } from '@/config/theme';
+import { useChat } from '@/hooks/messaging/use-chat';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+import { ChatState } from '../chat-state';
+import { ConversationBody } from './conversation-body';
+import { ConversationHeader } from './conversation-header';
+import { NonFriendBar } from './non-friend-bar';
+import { TimelineSkeleton } from './timeline-skeleton';
+
+interface Props {
+  conversationId: string;
+  /** The message to open at, such as a search result. */
+  initialMessageId?: string;
+  /** Messages are marked as read only while the pane is focused. */
+  isFocused: boolean;
+  /** Omit it to hide the back button. */
+  onBack?: () => void;
+}
+
+/** A whole conversation. Fills its parent. */
+export function ConversationPane({
+  conversationId,
+  initialMessageId,
+  isFocused,
+  onBack,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const chatState = useChat(conversationId);
+  const isOnline = useIsOnline();
+
+  return (
+    <View style={styles.pane}>
+      <ConversationHeader chat={chatState.chat} onBack={onBack} />
+      {!isOnline && (
+        <View style={styles.banner}>
+          <OfflineBanner message={t('chats.offline')} />
+        </View>
+      )}
+      <ChatState state={chatState} skeleton={<TimelineSkeleton />}>
+        {(chat) => (
+          <>
+            {chat.peer &&
+              !chat.conversation.isPeerFriend &&
+              chat.conversation.sendRestriction === null &&
+              isOnline && <NonFriendBar user={chat.peer} />}
+            <ConversationBody
+              key={`${chat.id}/${initialMessageId}`}
+              chat={chat}
+              initialMessageId={initialMessageId}
+              isFocused={isFocused}
+            />
+          </>
+        )}
+      </ChatState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  banner: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '@/components/common/error-state';
+import { LargeHeader } from '@/components/common/large-header';
+import { ListSkeleton } from '@/components/common/list-skeleton';
+import { OfflineBanner } from '@/components/common/offline-banner';
+import { NewDeviceNotice } from '@/components/modules/account/new-device-notice';
+import { IconButton } from '@/components/ui/icon-button';
+import { SearchField } from '@/components/ui/search-field';
+import { sizes, spacing } from '@/config/theme';
+import { useAppNavigation } from '@/hooks/app/use-app-navigation';
+import { useChatList } from '@/hooks/messaging/use-chat-list';
+import type { ChatFilter } from '@/services/messaging/view-models';
+
+import { ChatFilterChips } from './chat-filter-chips';
+import { ChatList } from './chat-list';
+import { ChatListEmptyState } from './chat-list-empty-state';
+import { ChatSearchResults } from './chat-search-results';
+
+interface Props {
+  selectedConversationId?: string;
+  /** `messageId` is set for a search result. Rows re-render when this callback changes. */
+  onOpenChat: (conversationId: string, messageId?: string) => void;
+}
+
+/** The list of chats with its header, search and filters. Fills its parent. */
+export function ChatListPane({
+  selectedConversationId,
+  onOpenChat,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState<ChatFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const { chats, status, error, refresh } = useChatList(filter);
+
+  const query = searchText.trim();
+  const hasControls =
+    status === 'loading' || chats.length > 0 || filter !== 'all';
+
+  function renderContent(): ReactElement {
+    if (query !== '') {
+      return (
+        <ChatSearchResults
+          query={query}
+          onOpenChat={onOpenChat}
+          onClear={() => setSearchText('')}
+        />
+      );
+    }
+
+    if (status === 'loading') {
+      return <ListSkeleton avatarSize={sizes.chatAvatar} />;
+    }
+
+    if (status === 'error') {
+      return <ErrorState error={error} onRetry={() => void refresh()} />;
+    }
+
+    if (chats.length === 0) {
+      return (
+        <ChatListEmptyState
+          filter={filter}
+          onShowAll={() => setFilter('all')}
+        />
+      );
+    }
+
+    return (
+      <ChatList
+        key={filter}
+        chats={chats}
+        selectedConversationId={selectedConversationId}
+        onOpenChat={onOpenChat}
+        onRefresh={refresh}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.pane}>
+      <LargeHeader title={t('chats.title')}>
+        <IconButton
+          icon="people-outline"
+          label={t('chats.newGroup')}
+          onPress={() => navigation.navigate('NewGroup')}
+        />
+        <IconButton
+          variant="primary"
+          icon="create-outline"
+          label={t('chats.newChat')}
+          onPress={() => navigation.navigate('NewChat')}
+        />
+      </LargeHeader>
+      <OfflineBanner message={t('chats.offline')} />
+      <NewDeviceNotice />
+      {(hasControls || query !== '') && (
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.search}
+        />
+      )}
+      {hasControls && query === '' && (
+        <ChatFilterChips value={filter} onChange={setFilter} />
+      )}
+      {renderContent()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  search: { marginHorizontal: spacing.gutter },
+});

@@ -1,0 +1,126 @@
+import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/common/avatar';
+import { spacing } from '@/config/theme';
+import { createStyles } from '@/hooks/use-theme';
+import type { TimelineRow } from '@/services/messaging/view-models';
+
+import { MessageBubble } from './message-bubble';
+import { getMessageCapabilities } from './message-capabilities';
+import type { MessageHandlers } from './message-handlers';
+import { ReactionSummary } from './reaction-summary';
+import { SendFailureNotice } from './send-failure-notice';
+import { SwipeToReply } from './swipe-to-reply';
+
+const AVATAR_SIZE = 30;
+const MEDIA_BUBBLE_WIDTH = 264;
+const MAX_BUBBLE_WIDTH = 520;
+
+interface Props {
+  row: Extract<TimelineRow, { type: 'message' }>;
+  isInGroup: boolean;
+  canSend: boolean;
+  isHighlighted: boolean;
+  handlers: MessageHandlers;
+}
+
+/** A bubble with its sender's avatar, reactions and send failure. */
+export function MessageRow({
+  row: { message, isFirstInGroup, isLastInGroup },
+  isInGroup,
+  canSend,
+  isHighlighted,
+  handlers,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { sender, isOwn, reactions, failure } = message;
+  const hasSender = isInGroup && !isOwn;
+  const startReply = useCallback(
+    () => handlers.startReply(message),
+    [handlers, message],
+  );
+
+  return (
+    <View
+      role="listitem"
+      style={[
+        styles.row,
+        isFirstInGroup && styles.firstInGroup,
+        isHighlighted && styles.highlighted,
+      ]}
+    >
+      <SwipeToReply
+        isEnabled={getMessageCapabilities(message, canSend).canRespond}
+        onReply={startReply}
+      >
+        <View style={[styles.line, isOwn && styles.ownLine]}>
+          {hasSender && (
+            <View style={styles.avatar}>
+              {isLastInGroup && sender && (
+                <Avatar
+                  id={sender.id}
+                  name={sender.displayName}
+                  photoUrl={sender.avatarUrl}
+                  size={AVATAR_SIZE}
+                />
+              )}
+            </View>
+          )}
+          <View
+            style={[
+              styles.column,
+              isOwn && styles.ownColumn,
+              message.body.type === 'media' && styles.mediaColumn,
+            ]}
+          >
+            <MessageBubble
+              message={message}
+              isFirstInGroup={isFirstInGroup}
+              hasSenderName={hasSender && isFirstInGroup}
+              handlers={handlers}
+            />
+            {reactions.length > 0 && (
+              <ReactionSummary
+                reactions={reactions}
+                onPress={() => handlers.openReactions(message.id)}
+              />
+            )}
+          </View>
+        </View>
+      </SwipeToReply>
+      {failure && (
+        <SendFailureNotice
+          failure={failure}
+          onRetry={() => handlers.retryMessage(message.id)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { overflow: 'hidden', paddingVertical: 1 },
+  firstInGroup: { marginTop: 6 },
+  highlighted: { backgroundColor: colors.primarySurface },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 6,
+    paddingLeft: spacing.md,
+    paddingRight: 48,
+  },
+  ownLine: {
+    justifyContent: 'flex-end',
+    paddingLeft: 56,
+    paddingRight: spacing.md,
+  },
+  avatar: { width: AVATAR_SIZE },
+  column: {
+    maxWidth: MAX_BUBBLE_WIDTH,
+    flexShrink: 1,
+    alignItems: 'flex-start',
+  },
+  ownColumn: { alignItems: 'flex-end' },
+  mediaColumn: { width: MEDIA_BUBBLE_WIDTH },
+}));

@@ -36,9 +36,10 @@ describe('timeline', () => {
   });
 
   it('puts a divider above the unread messages', async () => {
-    const { bruno, chatId, renderChat } = await createChatScenario();
+    const { account, bruno, chatId, renderChat } = await createChatScenario();
     await bruno.sendText(chatId, 'Oi');
     await bruno.sendText(chatId, 'Tudo bem?');
+    await account.messaging.refreshConversation(chatId);
 
     await renderChat();
 

@@ -86,3 +86,16 @@ test('a block shows the other user only a neutral notice', async ({
     blocked.page.getByText("This profile isn't available."),
   ).toBeVisible();
 });
+
+test('Message on a profile opens the conversation', async ({
+  createUser,
+  openPhone,
+}) => {
+  const ana = await createUser('ana');
+  const { account: bruno } = await createUser('bruno');
+  const { page } = await openPhone(ana, { path: `users/${bruno.userId}` });
+
+  await pressButton(page, 'Message');
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+});

@@ -18,7 +18,7 @@ export const friends = {
       'Search by username. Friends can find you as @{{username}}.',
     findContacts: 'Find from contacts',
     contactsDenied:
-      'Allow access to your contacts in Settings to see who is on Ciranda.',
+      'Search by username, or allow access to your contacts in Settings to see who is on Ciranda.',
     noMatchesTitle: 'Nobody found',
     noMatchesDescription: 'Nobody matches “{{query}}”. Check the spelling.',
   },

@@ -21,7 +21,7 @@ export const friends: Catalog['friends'] = {
       'Busque pelo nome de usuário. Seus amigos encontram você como @{{username}}.',
     findContacts: 'Buscar nos contatos',
     contactsDenied:
-      'Permita o acesso aos contatos nos Ajustes para ver quem está no Ciranda.',
+      'Busque pelo nome de usuário ou permita o acesso aos contatos nos Ajustes para ver quem está no Ciranda.',
     noMatchesTitle: 'Ninguém encontrado',
     noMatchesDescription:
       'Ninguém corresponde a “{{query}}”. Confira a grafia.',

@@ -47,3 +47,31 @@ it('says when nobody matches', async () => {
 
   expect(await screen.findByText('Nobody found')).toBeOnTheScreen();
 });
+
+it('suggests contacts once the permission is granted', async () => {
+  const app = createApp();
+  const phone = '(11) 98765-0000';
+  app.platform.contacts.setContacts([
+    { id: '1', name: 'Bruno', phoneNumbers: [phone] },
+  ]);
+  app.api.on('POST', '/users/lookup', ({ body }) => [
+    { phone: body.phones[0], user: buildUserSummary() },
+  ]);
+  await renderAddFriends(app);
+
+  await pressButton('Find from contacts');
+
+  expect(
+    await screen.findByRole('button', { name: 'Add Bruno Lima' }),
+  ).toBeOnTheScreen();
+});
+
+it('links to Settings when the contacts permission is denied', async () => {
+  const app = createApp();
+  app.platform.permissions.setStatus('contacts', 'denied');
+  await renderAddFriends(app);
+
+  await pressButton('Open Settings');
+
+  expect(app.platform.links.settingsOpenCount).toBe(1);
+});

@@ -12,6 +12,8 @@ import { useFriendshipAction } from '@/hooks/friends/use-friendship-action';
 import type { Schemas } from '@/services/api/types';
 import type { FriendshipAction } from '@/services/friends/friendship-actions';
 
+import { MessageButton } from './message-button';
+
 interface Props {
   profile: Schemas['UserProfile'];
 }
@@ -40,6 +42,10 @@ export function ProfileActions({ profile }: Props): ReactElement {
     );
   }
 
+  const messageButton = (
+    <MessageButton userId={user.id} variant="secondary" style={styles.button} />
+  );
+
   switch (relationship) {
     case 'self':
       return (
@@ -57,6 +63,7 @@ export function ProfileActions({ profile }: Props): ReactElement {
             t('friends.actions.addFriend'),
             'primary',
           )}
+          {messageButton}
         </View>
       );
     case 'request_sent':
@@ -73,6 +80,7 @@ export function ProfileActions({ profile }: Props): ReactElement {
               t('friends.actions.cancelRequest'),
               'secondary',
             )}
+            {messageButton}
           </View>
         </>
       );
@@ -96,11 +104,13 @@ export function ProfileActions({ profile }: Props): ReactElement {
               'secondary',
             )}
           </View>
+          <MessageButton userId={user.id} variant="text" />
         </>
       );
     case 'friend':
       return (
         <>
+          <MessageButton userId={user.id} variant="primary" />
           <ListGroup>
             <SwitchRow
               icon="star-outline"

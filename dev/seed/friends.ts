@@ -1,12 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import { MIME_TYPES } from '@/config/media';
 import type { AccountServices } from '@/services/account/account-services';
 import { sendFriendshipAction } from '@/services/friends/friendship-actions';
 
 import type { TestLoginId } from '../test-logins/test-logins';
 import type { SeedAccounts } from './seed-accounts';
+import { type SeedPhotoName, stageSeedPhoto } from './seed-photos';
 
 type FriendLists = [owner: TestLoginId, friends: TestLoginId[]][];
 
@@ -33,17 +30,16 @@ export async function makeFriends(
 }
 
 async function uploadProfilePhoto(
-  { api, media }: AccountServices,
-  fileName: string,
+  account: AccountServices,
+  photoName: SeedPhotoName,
 ): Promise<void> {
-  const bytes = await readFile(path.join(__dirname, 'photos', fileName));
-  const file = await media.staging.writeBytes(
-    new Uint8Array(bytes),
-    MIME_TYPES.photo,
-  );
-  const { ref } = await media.uploadMedia({ purpose: 'profile_photo', file });
+  const { file } = await stageSeedPhoto(account, photoName);
+  const { ref } = await account.media.uploadMedia({
+    purpose: 'profile_photo',
+    file,
+  });
 
-  await api.PUT('/me/photo', { body: { ref } });
+  await account.api.PUT('/me/photo', { body: { ref } });
 }
 
 export async function seedFriends(accounts: SeedAccounts): Promise<void> {
@@ -62,6 +58,6 @@ export async function seedFriends(accounts: SeedAccounts): Promise<void> {
 
   const { ana, carla, marina, pedro } = accounts;
   await sendFriendshipAction(pedro.api, ana.userId, 'send_request');
-  await uploadProfilePhoto(carla, 'profile-carla.jpg');
-  await uploadProfilePhoto(marina, 'profile-marina.jpg');
+  await uploadProfilePhoto(carla, 'sunset');
+  await uploadProfilePhoto(marina, 'plant');
 }

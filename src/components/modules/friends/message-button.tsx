@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { showErrorToast } from '@/components/ui/toast';
-import { useAppNavigation } from '@/hooks/app/use-app-navigation';
+import { useOpenChat } from '@/hooks/chats/use-open-chat';
 import { useOpenDirectChat } from '@/hooks/messaging/use-chat-mutations';
 
 interface Props {
@@ -15,13 +15,12 @@ interface Props {
 
 export function MessageButton({ userId, variant, style }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openChat = useOpenChat();
   const openDirectChat = useOpenDirectChat();
 
   function openConversation(): void {
     openDirectChat.mutate(userId, {
-      onSuccess: (conversationId) =>
-        navigation.navigate('Conversation', { conversationId }, { pop: true }),
+      onSuccess: openChat,
       onError: (error) => showErrorToast(error),
     });
   }

@@ -38,6 +38,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'bench/**'] },
+    { name: 'bench', testDir: 'e2e/bench', workers: 1, timeout: 600_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

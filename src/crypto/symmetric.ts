@@ -34,11 +34,6 @@ export function importSymmetricKey(
   );
 }
 
-/** Returns a random key that is not extractable. */
-export function generateSymmetricKey(): Promise<CryptoKey> {
-  return importSymmetricKey(generateKeyBytes());
-}
-
 /** Encrypts with AES-256-GCM, and returns the nonce, the ciphertext and the tag. */
 export async function encryptBytes(
   key: CryptoKey,

@@ -29,7 +29,7 @@ export function getRows(
     queuedItems: messaging.queueStore.getState().items,
     users: state.users,
     deviceNotices: state.deviceNotices[conversationId] ?? [],
-    unreadSnapshot: null,
+    unreadRange: null,
   });
 }
 

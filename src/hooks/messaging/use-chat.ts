@@ -28,6 +28,7 @@ export function useChat(conversationId: string): Chat {
     queryKey: ['conversation', conversationId],
     load: () => refreshConversation(conversationId),
     hasData: chat !== null,
+    isEnabled: chat === null,
   });
 
   const isNotFound = status === 'error' && hasErrorCode(error, 'not_found');

@@ -12,16 +12,17 @@ export interface StoreLoad {
 
 /**
  * Tracks a request whose result goes to the messaging store. It runs on each
- * mount and after each reconnection.
+ * mount and after each reconnection. `isSettled` is true once it has finished
+ * for this mount.
  */
 export function useStoreLoad(options: {
   queryKey: string[];
   load(): Promise<unknown>;
   hasData: boolean;
   isEnabled?: boolean;
-}): StoreLoad {
+}): StoreLoad & { isSettled: boolean } {
   const { queryKey, load, hasData, isEnabled = true } = options;
-  const { error, refetch } = useQuery({
+  const { error, refetch, isFetchedAfterMount } = useQuery({
     queryKey,
     queryFn: () => load().then(() => null),
     staleTime: 0,
@@ -32,5 +33,10 @@ export function useStoreLoad(options: {
   }, [refetch]);
 
   const statusWithoutData = error ? 'error' : 'loading';
-  return { status: hasData ? 'ready' : statusWithoutData, error, retry };
+  return {
+    status: hasData ? 'ready' : statusWithoutData,
+    error,
+    retry,
+    isSettled: isFetchedAfterMount,
+  };
 }

@@ -6,7 +6,7 @@ import type { TimelineRow } from '@/services/messaging/view-models';
 import { createListStabilizer } from '@/services/messaging/views/stable-list';
 import {
   buildTimeline,
-  type UnreadSnapshot,
+  type UnreadRange,
 } from '@/services/messaging/views/timeline';
 
 import { useMessagingState, useSendQueueState } from './use-messaging';
@@ -15,6 +15,7 @@ import { useMessagingState, useSendQueueState } from './use-messaging';
 export function useTimelineRows(
   conversationId: string,
   history: History,
+  unreadRange: UnreadRange | null,
 ): TimelineRow[] {
   const ownUserId = useAccount().userId;
   const queuedItems = useSendQueueState(({ items }) => items);
@@ -25,13 +26,6 @@ export function useTimelineRows(
   const deviceNotices = useMessagingState(
     (state) => state.deviceNotices[conversationId],
   );
-
-  const [unreadSnapshot, setUnreadSnapshot] = useState<UnreadSnapshot | null>(
-    conversation ?? null,
-  );
-  if (conversation && unreadSnapshot?.id !== conversationId) {
-    setUnreadSnapshot(conversation);
-  }
 
   const [stabilize] = useState(() =>
     createListStabilizer<TimelineRow>(({ key }) => key),
@@ -48,7 +42,7 @@ export function useTimelineRows(
         queuedItems,
         users,
         deviceNotices: deviceNotices ?? [],
-        unreadSnapshot,
+        unreadRange,
       }),
     );
   }, [
@@ -59,6 +53,6 @@ export function useTimelineRows(
     queuedItems,
     users,
     deviceNotices,
-    unreadSnapshot,
+    unreadRange,
   ]);
 }

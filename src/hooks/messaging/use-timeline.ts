@@ -12,6 +12,7 @@ import { useMessaging, useMessagingState } from './use-messaging';
 import { useQuotedMessages } from './use-quoted-messages';
 import { type StoreLoad, useStoreLoad } from './use-store-load';
 import { useTimelineRows } from './use-timeline-rows';
+import { useUnreadRange } from './use-unread-range';
 
 export interface Timeline extends StoreLoad {
   /** Oldest first, and always ending at the newest message. */
@@ -38,7 +39,6 @@ export function useTimeline(conversationId: string): Timeline {
   const history = useMessagingState(
     ({ histories }) => histories[conversationId] ?? EMPTY_HISTORY,
   );
-  const rows = useTimelineRows(conversationId, history);
   useQuotedMessages(conversationId, history);
 
   useEffect(
@@ -46,15 +46,21 @@ export function useTimeline(conversationId: string): Timeline {
     [messaging, conversationId],
   );
 
-  const load = useStoreLoad({
+  const { isSettled, ...load } = useStoreLoad({
     queryKey: ['history', conversationId],
     load: () =>
       Promise.all([
         messaging.syncHistory(conversationId),
+        messaging
+          .refreshConversation(conversationId)
+          .then(() => messaging.syncHistory(conversationId)),
         messaging.pinMemberDevices(conversationId),
       ]),
     hasData: history.coveredSequenceNumber !== null,
   });
+
+  const unreadRange = useUnreadRange(conversationId, isSettled);
+  const rows = useTimelineRows(conversationId, history, unreadRange);
 
   const { mutate: loadOlderPage, status: olderPageStatus } = useMutation({
     mutationFn: () => messaging.loadOlderPage(conversationId),

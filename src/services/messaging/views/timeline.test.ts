@@ -17,10 +17,7 @@ function buildMessage(sequenceNumber, senderId, time = '2026-03-01T10:00') {
   };
 }
 
-function buildRows(
-  messages,
-  { nextBefore = null, unreadSnapshot = null } = {},
-) {
+function buildRows(messages, { nextBefore = null, unreadRange = null } = {}) {
   return buildTimeline({
     ownUserId: 'ana',
     conversation: {
@@ -32,7 +29,7 @@ function buildRows(
     queuedItems: [],
     users,
     deviceNotices: [],
-    unreadSnapshot,
+    unreadRange,
   });
 }
 
@@ -72,7 +69,7 @@ it('groups messages of one sender within five minutes', () => {
 });
 
 describe('the unread divider', () => {
-  const unreadSnapshot = { lastReadSequenceNumber: 1, unreadCount: 1 };
+  const unreadRange = { lastReadSequenceNumber: 1, lastSequenceNumber: 9 };
 
   it("precedes the first unread message of someone else's", () => {
     const rows = buildRows(
@@ -81,7 +78,7 @@ describe('the unread divider', () => {
         buildMessage(2, 'ana'),
         buildMessage(3, 'bruno'),
       ],
-      { unreadSnapshot },
+      { unreadRange },
     );
 
     expect(describeRows(rows)).toEqual([
@@ -96,7 +93,7 @@ describe('the unread divider', () => {
   it('is absent while that message may be on an older page', () => {
     const rows = buildRows([buildMessage(9, 'bruno')], {
       nextBefore: 9,
-      unreadSnapshot,
+      unreadRange,
     });
 
     expect(describeRows(rows)).toEqual(['m9']);

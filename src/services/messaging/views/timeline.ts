@@ -8,45 +8,48 @@ import { type ChatSources, listChatMessages } from './chat-messages';
 
 const MAX_GROUP_GAP_MS = 5 * 60 * 1000;
 
-/** The read state when the chat was opened, so that the divider stays while it is read. */
-export type UnreadSnapshot = Pick<
+/** The entries above `lastReadSequenceNumber`, up to and including `lastSequenceNumber`. */
+export type UnreadRange = Pick<
   StoredConversation,
-  'id' | 'lastReadSequenceNumber' | 'unreadCount'
+  'id' | 'lastReadSequenceNumber' | 'lastSequenceNumber'
 >;
 
-export interface TimelineSources extends ChatSources {
+interface TimelineSources extends ChatSources {
   history: History;
   deviceNotices: DeviceNotice[];
-  unreadSnapshot: UnreadSnapshot | null;
+  unreadRange: UnreadRange | null;
 }
 
 function getPosition(message: ChatMessage): number {
   return message.sequenceNumber ?? Infinity;
 }
 
+function canBeUnread({ isOwn, body }: ChatMessage): boolean {
+  const isSystem =
+    body.type === 'reference' && body.reference.type === 'system';
+  return !isOwn && !isSystem && body.type !== 'deleted';
+}
+
 /** Returns nothing while the first unread message may be on a page that is not loaded. */
-function findFirstUnread(
+function listUnreadMessages(
   messages: ChatMessage[],
-  { history, unreadSnapshot }: TimelineSources,
-): ChatMessage | undefined {
-  if (!unreadSnapshot || unreadSnapshot.unreadCount === 0) {
-    return undefined;
+  { history, unreadRange }: TimelineSources,
+): ChatMessage[] {
+  if (!unreadRange) {
+    return [];
   }
 
-  const { lastReadSequenceNumber } = unreadSnapshot;
-  const isBoundaryLoaded =
+  const { lastReadSequenceNumber, lastSequenceNumber } = unreadRange;
+  const isStartLoaded =
     !hasOlderMessages(history) ||
     (history.nextBefore ?? 0) <= lastReadSequenceNumber + 1;
 
-  return messages.find(
+  return messages.filter(
     (message) =>
-      isBoundaryLoaded &&
+      isStartLoaded &&
+      canBeUnread(message) &&
       getPosition(message) > lastReadSequenceNumber &&
-      !message.isOwn &&
-      !(
-        message.body.type === 'reference' &&
-        message.body.reference.type === 'system'
-      ),
+      getPosition(message) <= lastSequenceNumber,
   );
 }
 
@@ -85,9 +88,9 @@ function markGroups(rows: TimelineRow[]): TimelineRow[] {
 
 /** Builds the rows of a conversation, oldest first. */
 export function buildTimeline(sources: TimelineSources): TimelineRow[] {
-  const { history, users, ownUserId, unreadSnapshot } = sources;
+  const { history, users, ownUserId } = sources;
   const messages = listChatMessages(sources);
-  const firstUnread = findFirstUnread(messages, sources);
+  const unreadMessages = listUnreadMessages(messages, sources);
   const rows: TimelineRow[] = [];
 
   let pendingNotices = sources.deviceNotices.filter(
@@ -126,8 +129,8 @@ export function buildTimeline(sources: TimelineSources): TimelineRow[] {
       }
     }
 
-    if (unreadSnapshot && message === firstUnread) {
-      const { unreadCount } = unreadSnapshot;
+    if (message === unreadMessages[0]) {
+      const unreadCount = unreadMessages.length;
       rows.push({ type: 'unread-divider', key: 'unread-divider', unreadCount });
     }
 

@@ -78,6 +78,7 @@ test('group', async ({ seededUsers, openPhone, t }) => {
   await captureScreen(page, 'conversation/group');
 
   await page.getByRole('button', { name: '😍' }).click();
+  await expect(page.getByText('@bruno.lima')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'conversation/reactions');
   await page.mouse.click(10, 10);
 

@@ -6,7 +6,6 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import type { TimelineRow } from '@/services/messaging/view-models';
 
@@ -19,11 +18,21 @@ interface TimelineScroll {
   /** Null until the list has been laid out. */
   isAtLatest: boolean | null;
   highlightedMessageId: string | null;
-  handleLoad: () => void;
-  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** Call it when the list has loaded or scrolled. */
+  updatePosition: () => void;
   scrollToLatest: () => void;
   /** Scrolls to the message and highlights it, as soon as `rows` contains it. */
   scrollToMessage: (messageId: string) => void;
+}
+
+function isNearEnd(list: FlashListRef<TimelineRow>): boolean {
+  const viewportHeight = list.getWindowSize().height;
+  const contentHeight =
+    list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+  const distanceToEnd =
+    contentHeight - list.getAbsoluteLastScrollOffset() - viewportHeight;
+
+  return distanceToEnd <= viewportHeight * LATEST_THRESHOLD;
 }
 
 export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
@@ -49,24 +58,11 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
     return () => clearTimeout(timer);
   }, [target, targetIndex]);
 
-  function handleLoad(): void {
-    const lastVisibleIndex = listRef.current?.computeVisibleIndices().endIndex;
-
-    setIsAtLatest(lastVisibleIndex === rows.length - 1);
-  }
-
-  const handleScroll = useCallback(
-    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
-      const viewportHeight = nativeEvent.layoutMeasurement.height;
-      const distanceToEnd =
-        nativeEvent.contentSize.height -
-        nativeEvent.contentOffset.y -
-        viewportHeight;
-
-      setIsAtLatest(distanceToEnd <= viewportHeight * LATEST_THRESHOLD);
-    },
-    [],
-  );
+  const updatePosition = useCallback(() => {
+    if (listRef.current) {
+      setIsAtLatest(isNearEnd(listRef.current));
+    }
+  }, []);
 
   const scrollToLatest = useCallback(() => {
     setTarget(null);
@@ -82,8 +78,7 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
     listRef,
     isAtLatest,
     highlightedMessageId: target?.messageId ?? null,
-    handleLoad,
-    handleScroll,
+    updatePosition,
     scrollToLatest,
     scrollToMessage,
   };

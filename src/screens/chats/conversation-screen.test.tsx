@@ -46,6 +46,39 @@ describe('timeline', () => {
     expect(await screen.findByText('2 unread messages')).toBeOnTheScreen();
   });
 
+  it('re-renders no earlier row for a new message', async () => {
+    const { bruno, chatId, renderChat } = await createChatScenario();
+    await bruno.sendText(chatId, 'Primeira');
+    await bruno.sendText(chatId, 'Segunda');
+    await renderChat();
+    await screen.findByText('Segunda');
+    // An element gets new props whenever its row renders.
+    const getFirstRowProps = () =>
+      screen.getAllByHintText('Opens the message actions')[0].props;
+    const expectedProps = getFirstRowProps();
+
+    await act(() => bruno.sendText(chatId, 'Terceira'));
+    await screen.findByText('Terceira');
+
+    expect(getFirstRowProps()).toBe(expectedProps);
+  });
+
+  it('opens from a notification tap', async () => {
+    const { app, bruno, chatId } = await createChatScenario();
+    await bruno.sendText(chatId, 'Oi');
+    await app.render('me');
+
+    act(() =>
+      app.platform.notifications.simulateTap({
+        type: 'message',
+        conversationId: chatId,
+      }),
+    );
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+    expect(await screen.findByText('Oi')).toBeOnTheScreen();
+  });
+
   it('opens a link in a message', async () => {
     const { app, bruno, chatId, renderChat } = await createChatScenario();
     await bruno.sendText(chatId, 'Olha example.com/casa!');

@@ -87,7 +87,7 @@ export function MessageList({
   );
 
   function handleLoad(): void {
-    scroll.handleLoad();
+    scroll.updatePosition();
 
     if (initialMessageId) {
       handlers.jumpToMessage(initialMessageId);
@@ -124,7 +124,7 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         onStartReached={loadOlder}
         onStartReachedThreshold={OLDER_PAGE_THRESHOLD}
-        onScroll={scroll.handleScroll}
+        onScroll={scroll.updatePosition}
         onLoad={handleLoad}
       />
       {isAtLatest === false && (

@@ -63,9 +63,8 @@ export function NonFriendBar({ user }: { user: ChatUser }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   bar: {
-    gap: spacing.xs,
-    paddingTop: 10,
-    paddingBottom: spacing.sm,
+    gap: spacing.sm,
+    paddingVertical: 10,
     paddingHorizontal: spacing.gutter,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

@@ -47,7 +47,6 @@ export function RenameGroupSheet({ chat, onClose }: Props): ReactElement {
     >
       {/* The sheet renders its content one commit late, which would move the cursor of a controlled input. */}
       <TextField
-        autoFocus
         label={t('chats.group.name')}
         defaultValue={chat.title}
         error={formik.errors.name ?? error}

@@ -96,13 +96,8 @@ export function ChatSearchResults({
           </>
         )
       }
-      ListFooterComponent={
-        <Text
-          variant="small"
-          color="textSecondary"
-          align="center"
-          style={styles.scope}
-        >
+      ListHeaderComponent={
+        <Text variant="small" color="textSecondary" style={styles.scope}>
           {t('chats.search.scope')}
         </Text>
       }
@@ -113,4 +108,6 @@ export function ChatSearchResults({
   );
 }
 
-const styles = StyleSheet.create({ scope: { padding: spacing.gutter } });
+const styles = StyleSheet.create({
+  scope: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+});

@@ -71,6 +71,7 @@ export function MessageBubble({
           style={[
             styles.senderName,
             body.type === 'media' && styles.aboveMedia,
+            quote && styles.aboveQuote,
           ]}
         >
           {getSenderName(message)}
@@ -153,6 +154,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 10,
   },
   quote: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
+  aboveQuote: { marginBottom: 0 },
   aboveMedia: { marginBottom: spacing.xs },
   metadata: { position: 'absolute', right: spacing.md, bottom: spacing.sm },
   metadataOnMedia: {

@@ -43,7 +43,7 @@ export function MessageQuote({ title, body, parent }: Props): ReactElement {
           <Text
             variant="small"
             color={textColor}
-            numberOfLines={2}
+            numberOfLines={attachment ? 1 : 2}
             style={styles.text}
           >
             {text}

@@ -9,7 +9,7 @@ import { fillField, pressButton, pressSheetButton } from './auth';
 
 const LONG_PRESS_DURATION_MS = 700;
 
-/** Returns the newest timeline row that contains `text`. */
+/** Returns a timeline row that contains `text`. Recycled rows are in no particular order. */
 export function getMessage(page: Page, text: string): Locator {
   return page.getByRole('listitem').filter({ hasText: text }).last();
 }

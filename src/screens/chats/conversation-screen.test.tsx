@@ -36,10 +36,9 @@ describe('timeline', () => {
   });
 
   it('puts a divider above the unread messages', async () => {
-    const { account, bruno, chatId, renderChat } = await createChatScenario();
+    const { bruno, chatId, renderChat } = await createChatScenario();
     await bruno.sendText(chatId, 'Oi');
     await bruno.sendText(chatId, 'Tudo bem?');
-    await account.messaging.refreshConversation(chatId);
 
     await renderChat();
 

@@ -114,7 +114,7 @@ export function Composer({ conversationId, onSent, ref }: Props): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  composer: { gap: spacing.sm, paddingVertical: spacing.sm },
+  composer: { gap: spacing.sm, paddingTop: 6, paddingBottom: spacing.sm },
   banner: { marginHorizontal: spacing.md },
   inputRow: {
     flexDirection: 'row',

@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { showErrorToast, showToast } from '@/components/ui/toast';
-import { spacing } from '@/config/theme';
 import { useIsForeground } from '@/hooks/app/use-is-foreground';
 import {
   LATEST_THRESHOLD,
@@ -138,5 +137,5 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, paddingBottom: spacing.xs },
+  container: { flex: 1 },
 });

@@ -55,7 +55,6 @@ const useStyles = createStyles(({ colors }) => ({
   bar: {
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: spacing.sm,
     paddingVertical: spacing.lg,
     paddingHorizontal: spacing.gutter,
     borderTopWidth: 1,

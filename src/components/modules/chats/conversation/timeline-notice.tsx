@@ -42,8 +42,8 @@ export function TimelineNotice({
 const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
-    paddingTop: 10,
-    paddingBottom: 2,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xxl,
   },
   notice: {

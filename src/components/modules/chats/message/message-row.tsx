@@ -46,7 +46,7 @@ export function MessageRow({
       role="listitem"
       style={[
         styles.row,
-        isFirstInGroup && styles.firstInGroup,
+        isLastInGroup && styles.lastInGroup,
         isHighlighted && styles.highlighted,
       ]}
     >
@@ -101,7 +101,8 @@ export function MessageRow({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { overflow: 'hidden', paddingVertical: 1 },
-  firstInGroup: { marginTop: 6 },
+  // The gap is below a group, so that an older page cannot change the height of a loaded row.
+  lastInGroup: { marginBottom: 6 },
   highlighted: { backgroundColor: colors.primarySurface },
   line: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/config/theme';
 import { useAccount } from '@/hooks/app/use-account';
+import { useCurrentUser } from '@/hooks/app/use-current-user';
 import { useChatUser } from '@/hooks/messaging/use-chat-user';
 import { useMessageActions } from '@/hooks/messaging/use-message-actions';
 import type { ChatMessage } from '@/services/messaging/view-models';
@@ -23,7 +24,10 @@ function ReactionRow({
   onRemove,
 }: ReactionRowProps): ReactElement | null {
   const { t } = useTranslation();
-  const user = useChatUser(userId);
+  const currentUser = useCurrentUser().data;
+  const chatUser = useChatUser(userId);
+  // The loaded messages mention the current user only once they have sent one.
+  const user = userId === currentUser?.id ? currentUser : chatUser;
 
   return (
     user && (

@@ -6,6 +6,22 @@ import './scripts/support/environment';
 
 const CHROMIUM_PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// The first five preload a hidden toolbar page per browser context, which costs over a
+// second of CPU each time. The flag replaces Playwright's own, so the rest repeat its entries.
+const DISABLED_CHROMIUM_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -34,7 +50,10 @@ export default defineConfig({
     timezoneId: 'America/Sao_Paulo',
     viewport: { width: 390, height: 844 },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'bench/**'] },

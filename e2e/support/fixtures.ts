@@ -64,6 +64,8 @@ export const test = base.extend<TestFixtures, { webUrl: string }>({
 
       const localStorage = createPhonePresets(server.apiUrl, user, options);
       const context = await browser.newContext({
+        // A page that was served while offline has no loopback address of its own.
+        permissions: ['local-network-access'],
         storageState: {
           cookies: [],
           origins: [{ origin: webUrl, localStorage }],

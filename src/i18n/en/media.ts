@@ -27,7 +27,7 @@ export const media = {
     mute: 'Turn sound off',
     unmute: 'Turn sound on',
     playbackPosition: 'Playback position',
-    downloadFailed: "This didn't load.",
+    downloadFailed: 'Only the preview loaded.',
     offline: "You're offline. This is a preview until you reconnect.",
     playbackFailed: "This video can't be played on this device.",
   },

@@ -29,7 +29,7 @@ export const media: Catalog['media'] = {
     mute: 'Desativar o som',
     unmute: 'Ativar o som',
     playbackPosition: 'Posição do vídeo',
-    downloadFailed: 'Não deu para carregar.',
+    downloadFailed: 'Só a prévia foi carregada.',
     offline: 'Você está sem internet. Esta é uma prévia até a conexão voltar.',
     playbackFailed: 'Este vídeo não pode ser reproduzido neste aparelho.',
   },

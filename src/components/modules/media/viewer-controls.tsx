@@ -25,7 +25,7 @@ interface ViewerControlsProps {
   onSelectIndex(index: number): void;
   onClose(): void;
   opacity: DerivedValue<number>;
-  /** Shown under the caption. */
+  /** Shown above the caption, which therefore does not move between pages. */
   children: ReactNode;
 }
 
@@ -75,10 +75,10 @@ export function ViewerControls({
           colors={['transparent', colors.scrim, colors.scrim]}
           style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
         >
+          {children}
           {caption ? (
             <Text numberOfLines={MAX_CAPTION_LINE_COUNT}>{caption}</Text>
           ) : null}
-          {children}
         </LinearGradient>
       </Animated.View>
     </View>

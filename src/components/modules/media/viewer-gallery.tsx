@@ -82,11 +82,6 @@ export function ViewerGallery({
       />
       {/* The gallery's gesture layer covers its pages, so every control is out here. */}
       <View style={styles.overlay}>
-        <ViewerStatus
-          key={activeIndex}
-          fileQuery={fileQuery}
-          hasPlaybackFailed={playback.hasFailed}
-        />
         {areControlsVisible && (
           <ViewerControls
             title={title}
@@ -97,6 +92,10 @@ export function ViewerGallery({
             onClose={onClose}
             opacity={backdropOpacity}
           >
+            <ViewerStatus
+              fileQuery={fileQuery}
+              hasPlaybackFailed={playback.hasFailed}
+            />
             {isVideoReady && (
               <VideoControls
                 key={videoUri}

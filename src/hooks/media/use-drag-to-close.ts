@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import {
   type DerivedValue,
   interpolate,
@@ -5,7 +6,11 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { VerticalPullOptions } from 'react-native-zoom-toolkit';
+import type {
+  GalleryRefType,
+  PanGestureEvent,
+  VerticalPullOptions,
+} from 'react-native-zoom-toolkit';
 
 const CLOSE_DISTANCE = 120;
 const FADE_DISTANCE = 320;
@@ -15,9 +20,13 @@ interface DragToClose {
   /** Falls from 1 as the item is dragged away from the centre. */
   backdropOpacity: DerivedValue<number>;
   onVerticalPull(pull: VerticalPullOptions): void;
+  onPanEnd(event: PanGestureEvent): void;
 }
 
-export function useDragToClose(onClose: () => void): DragToClose {
+export function useDragToClose(
+  galleryRef: RefObject<GalleryRefType | null>,
+  onClose: () => void,
+): DragToClose {
   const distance = useSharedValue(0);
   const isClosing = useSharedValue(false);
 
@@ -32,12 +41,23 @@ export function useDragToClose(onClose: () => void): DragToClose {
       return;
     }
 
-    distance.set(Math.abs(translateY));
-    if (released && Math.abs(translateY) > CLOSE_DISTANCE) {
+    // Compares the previous distance: after a dropped frame, `translateY` is already near 0.
+    if (released && distance.get() > CLOSE_DISTANCE) {
       isClosing.set(true);
       scheduleOnRN(onClose);
+    } else {
+      distance.set(Math.abs(translateY));
     }
   }
 
-  return { backdropOpacity, onVerticalPull };
+  // The gallery reports a drag that starts with no measurable velocity as a pan.
+  function onPanEnd({ translationX, translationY }: PanGestureEvent): void {
+    const minDistance = Math.max(CLOSE_DISTANCE, Math.abs(translationX));
+    const isZoomed = galleryRef.current?.getState().scale !== 1;
+    if (!isZoomed && Math.abs(translationY) > minDistance) {
+      onClose();
+    }
+  }
+
+  return { backdropOpacity, onVerticalPull, onPanEnd };
 }

@@ -40,7 +40,7 @@ it('adds a friend to the close list', async () => {
   const app = await renderProfile('friend');
   app.api.on('PATCH', '/close-friends', () => undefined);
 
-  fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+  fireEvent(await screen.findByLabelText('Close list'), 'valueChange', true);
 
   await waitFor(() =>
     expect(app.api.getRequests('PATCH', '/close-friends')).toMatchObject([

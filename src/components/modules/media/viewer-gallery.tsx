@@ -45,7 +45,10 @@ export function ViewerGallery({
   const playback = useVideoPlayback(videoUri ?? null);
   const isVideoReady = videoUri !== undefined && !playback.hasFailed;
 
-  const { backdropOpacity, onVerticalPull } = useDragToClose(onClose);
+  const { backdropOpacity, onVerticalPull, onPanEnd } = useDragToClose(
+    galleryRef,
+    onClose,
+  );
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: backdropOpacity.get(),
   }));
@@ -79,6 +82,7 @@ export function ViewerGallery({
         onIndexChange={setActiveIndex}
         onTap={() => setAreControlsVisible((isVisible) => !isVisible)}
         onVerticalPull={onVerticalPull}
+        onPanEnd={onPanEnd}
       />
       {/* The gallery's gesture layer covers its pages, so every control is out here. */}
       <View style={styles.overlay}>

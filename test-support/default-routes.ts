@@ -25,6 +25,24 @@ export function registerDefaultRoutes(
     closeFriendCount: 0,
     incomingRequestCount: 0,
   }));
+  api.on('GET', '/moments', () => ({ items: [], nextCursor: null }));
+  api.on('GET', '/users/{userId}/moments', () => ({
+    items: [],
+    nextCursor: null,
+  }));
+  api.on('GET', '/moment-activity/unread-count', () => ({ unreadCount: 0 }));
+  api.on('POST', '/moments/revalidate', ({ body }) => ({
+    moments: [],
+    addedMoments: [],
+    removedIds: body.momentIds,
+    isFeedTruncated: false,
+  }));
+  api.on('GET', '/me/moment-settings', () => ({
+    privacy: 'friends',
+    hiddenUsers: [],
+    lastAudience: 'friends',
+    lastExceptUsers: [],
+  }));
   api.on('GET', '/me', () => user);
   api.on('GET', '/devices', () => []);
   api.on('GET', '/conversations', () => ({ items: [], nextCursor: null }));

@@ -3,6 +3,7 @@ import { mapValues } from 'es-toolkit';
 import type { TestLoginId } from '../test-logins/test-logins';
 import { seedChats } from './chats';
 import { seedFriends } from './friends';
+import { seedMoments } from './moments';
 import type { SeedAccounts } from './seed-accounts';
 import { createTestUser, type TestUser } from './test-user';
 
@@ -12,6 +13,7 @@ export type SeededUsers = Record<TestLoginId, TestUser>;
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedFriends,
   seedChats,
+  seedMoments,
 ];
 
 /** Fills an empty dev server. The returned users are disconnected. */

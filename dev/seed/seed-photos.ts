@@ -9,8 +9,12 @@ const PHOTO_SIZE = { width: 1080, height: 810 };
 /** The ThumbHash of each file in `photos/`. */
 const PLACEHOLDERS = {
   beach: 'LpcJLYZcl5d5iHhtiAeGZ3lgzCT2',
+  boat: 'q4YNLYyIeId/d4dzd2iIiGiKgNUH',
+  bonfire: 'U0cGFYQ3t2h5eoVxeah3cAdxeBYH',
+  cake: 'rWgOFYaXd3h/eIiFdZiYcxdwdgiX',
   coffee: 'bVkKFYTIZ3d7h4l/g1iohfh3eTQI',
   hills: 'qqcRDYaGiIiPd4eFh3eHd7JtUPlX',
+  kites: 'L6cNJYiXeIiKd3dwiMh3hWeAZFYI',
   plant: 'bcgJFYT4Z4h5h3h+hKd4hhhwewP4',
   sunset: 'HagGFYYG2aePeHdybXR5dyh/cPeo',
   town: 'qigONZCIhnh/h3eHh5d4h09K+YuV',

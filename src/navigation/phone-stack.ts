@@ -6,6 +6,7 @@ import { accountScreens } from './areas/account';
 import { authScreens, passwordResetScreens } from './areas/auth';
 import { chatsScreens } from './areas/chats';
 import { friendsScreens } from './areas/friends';
+import { momentsScreens } from './areas/moments';
 import { PhoneTabs, tabPaths } from './phone-tabs';
 
 function useIsSignedIn(): boolean {
@@ -27,6 +28,7 @@ export const phoneStack = createNativeStackNavigator({
         ...accountScreens,
         ...chatsScreens,
         ...friendsScreens,
+        ...momentsScreens,
       },
     },
     SignedOut: {

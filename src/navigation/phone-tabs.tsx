@@ -6,8 +6,10 @@ import { TabBar } from '@/components/common/tab-bar';
 import { useLocaleSync } from '@/hooks/account/use-locale-sync';
 import { useFriendSummary } from '@/hooks/friends/use-friend-summary';
 import { useUnreadChatCount } from '@/hooks/messaging/use-unread-chat-count';
+import { useUnreadActivityCount } from '@/hooks/moments/use-moment-activity';
 import { MeScreen } from '@/screens/account/me-screen';
 import { ChatsScreen } from '@/screens/chats/chats-screen';
+import { MomentsScreen } from '@/screens/moments/moments-screen';
 
 import type { TabRoutes } from './routes';
 
@@ -15,12 +17,14 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export const tabPaths: Record<keyof TabRoutes, string> = {
   Chats: 'chats',
+  Moments: 'moments',
   Me: 'me',
 };
 
 export function PhoneTabs(): ReactElement {
   const { t } = useTranslation();
   const { data: friendSummary } = useFriendSummary();
+  const unreadActivityCount = useUnreadActivityCount();
   const unreadChatCount = useUnreadChatCount();
 
   useLocaleSync();
@@ -34,6 +38,11 @@ export function PhoneTabs(): ReactElement {
         name="Chats"
         component={ChatsScreen}
         options={{ title: t('tabs.chats'), tabBarBadge: unreadChatCount }}
+      />
+      <Tab.Screen
+        name="Moments"
+        component={MomentsScreen}
+        options={{ title: t('tabs.moments'), tabBarBadge: unreadActivityCount }}
       />
       <Tab.Screen
         name="Me"

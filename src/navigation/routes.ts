@@ -7,9 +7,11 @@ import type { AccountRoutes } from './areas/account';
 import type { AuthRoutes, PasswordResetRoutes } from './areas/auth';
 import type { ChatsRoutes } from './areas/chats';
 import type { FriendsRoutes } from './areas/friends';
+import type { MomentsRoutes } from './areas/moments';
 
 export type TabRoutes = {
   Chats: undefined;
+  Moments: undefined;
   Me: undefined;
 };
 
@@ -20,6 +22,7 @@ export type RootRoutes = {
   AuthRoutes &
   ChatsRoutes &
   FriendsRoutes &
+  MomentsRoutes &
   PasswordResetRoutes;
 
 export interface ScreenProps<Name extends keyof RootRoutes> {

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { spacing } from '@/config/theme';
 import type { PagedQuery } from '@/hooks/use-paged-query';
-import { useTheme } from '@/hooks/use-theme';
+import { useRefreshProps } from '@/hooks/use-refresh-props';
 
 import { ListSkeleton } from './list-skeleton';
 import { NextPageButton } from './next-page-button';
@@ -17,6 +17,8 @@ interface Props<Item> {
   emptyState: ReactElement;
   /** Scrolls with the rows, and stays above the empty, loading and error states. */
   header?: ReactElement | null;
+  skeleton?: ReactElement;
+  columnCount?: number;
 }
 
 /** A virtualized list with every query state, pull to refresh and loading on scroll. */
@@ -26,15 +28,10 @@ export function PagedList<Item>({
   renderRow,
   emptyState,
   header,
+  skeleton = <ListSkeleton />,
+  columnCount,
 }: Props<Item>): ReactElement {
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshProps = useRefreshProps(query.refetch);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -45,24 +42,18 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={query.data}
+      numColumns={columnCount}
       keyExtractor={getKey}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <QueryState query={query} skeleton={<ListSkeleton />}>
+        <QueryState query={query} skeleton={skeleton}>
           {() => emptyState}
         </QueryState>
       }
       ListFooterComponent={<NextPageButton query={query} />}
       onEndReached={loadNextPage}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.primaryText}
-          colors={[colors.primary]}
-        />
-      }
+      refreshControl={<RefreshControl {...refreshProps} />}
       // A row that arrives at the top must show, not hide above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

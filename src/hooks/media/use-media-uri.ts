@@ -5,7 +5,10 @@ import {
 } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/app/use-account';
-import { getMediaSourceKey } from '@/services/media/media-item';
+import {
+  getMediaSourceKey,
+  MEDIA_URI_QUERY_KEY,
+} from '@/services/media/media-item';
 import type { MediaSource } from '@/services/media/types';
 
 /** Resolves `source` to a local URI, downloading it if needed. A null `source` stays pending. */
@@ -15,7 +18,7 @@ export function useMediaUri(
   const { media } = useAccount();
 
   return useQuery({
-    queryKey: ['media-uri', source && getMediaSourceKey(source)],
+    queryKey: [MEDIA_URI_QUERY_KEY, source && getMediaSourceKey(source)],
     queryFn: source ? () => media.getUri(source) : skipToken,
     // The cache may have evicted the file since the last mount.
     staleTime: 0,

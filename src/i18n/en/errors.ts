@@ -41,6 +41,8 @@ export const errors = {
     "This file still has your location in it, so it wasn't shared.",
   media_unavailable: 'An upload has expired. Please try again.',
   staged_file_missing: 'This file is no longer on this device. Add it again.',
+  audience_version_conflict:
+    'The audience was changed on another device. Check it and save again.',
   user_blocked: 'You blocked this person. Unblock them first.',
   user_unavailable: "This person isn't available.",
   not_friends: "Someone you chose isn't your friend anymore.",

@@ -8,6 +8,7 @@ import { desktop } from './desktop';
 import { errors } from './errors';
 import { friends } from './friends';
 import { media } from './media';
+import { moments } from './moments';
 import { privacy } from './privacy';
 import { tabs } from './tabs';
 
@@ -22,6 +23,7 @@ export const en = {
   errors,
   friends,
   media,
+  moments,
   privacy,
   tabs,
 };

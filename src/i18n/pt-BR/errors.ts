@@ -43,6 +43,8 @@ export const errors: Catalog['errors'] = {
   media_unavailable: 'Um envio expirou. Tente de novo.',
   staged_file_missing:
     'Este arquivo não está mais neste aparelho. Adicione de novo.',
+  audience_version_conflict:
+    'O público foi alterado em outro aparelho. Confira e salve de novo.',
   user_blocked: 'Você bloqueou esta pessoa. Desbloqueie primeiro.',
   user_unavailable: 'Esta pessoa não está disponível.',
   not_friends: 'Alguém que você escolheu não está mais entre seus amigos.',

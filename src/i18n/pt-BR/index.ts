@@ -10,6 +10,7 @@ import { desktop } from './desktop';
 import { errors } from './errors';
 import { friends } from './friends';
 import { media } from './media';
+import { moments } from './moments';
 import { privacy } from './privacy';
 import { tabs } from './tabs';
 
@@ -24,6 +25,7 @@ export const ptBR: Catalog = {
   errors,
   friends,
   media,
+  moments,
   privacy,
   tabs,
 };

@@ -48,6 +48,11 @@ export function MeScreen(): ReactElement {
             <ListGroup>
               <FriendsLinkRow />
               <ListRow
+                icon="grid-outline"
+                title={t('moments.mine.title')}
+                onPress={() => navigation.navigate('MyMoments')}
+              />
+              <ListRow
                 icon="lock-closed-outline"
                 title={t('privacy.title')}
                 onPress={() => navigation.navigate('Privacy')}

@@ -9,6 +9,7 @@ import {
   ProfileHeaderSkeleton,
 } from '@/components/modules/friends/profile-header';
 import { ProfileMenu } from '@/components/modules/friends/profile-menu';
+import { ProfileMoments } from '@/components/modules/moments/profile-moments';
 import { useUserProfile } from '@/hooks/friends/use-user-profile';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -16,10 +17,12 @@ export function UserProfileScreen({
   route,
 }: ScreenProps<'UserProfile'>): ReactElement {
   const query = useUserProfile(route.params.userId);
+  const relationship = query.data?.relationship;
+  const hasMoments = relationship === 'friend' || relationship === 'self';
 
   return (
     <Screen
-      scrollable
+      scrollable={!hasMoments}
       header={
         <>
           <Header
@@ -30,7 +33,16 @@ export function UserProfileScreen({
       }
     >
       <QueryState query={query} skeleton={<ProfileHeaderSkeleton />}>
-        {(profile) => <ProfileHeader profile={profile} />}
+        {(profile) =>
+          hasMoments ? (
+            <ProfileMoments
+              user={profile.user}
+              header={<ProfileHeader profile={profile} />}
+            />
+          ) : (
+            <ProfileHeader profile={profile} />
+          )
+        }
       </QueryState>
     </Screen>
   );

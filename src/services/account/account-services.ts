@@ -5,6 +5,10 @@ import {
   startMessaging,
 } from '@/services/messaging/start-messaging';
 import {
+  type MomentService,
+  startMoments,
+} from '@/services/moments/moment-service';
+import {
   type PushRegistration,
   startPushRegistration,
 } from '@/services/push/push-registration';
@@ -14,6 +18,7 @@ import type { AccountContext } from './account-context';
 export interface AccountServices extends AccountContext {
   media: MediaService;
   messaging: Messaging;
+  moments: MomentService;
   push: PushRegistration;
 }
 
@@ -27,12 +32,14 @@ export async function startAccountServices(
   startFriendUpdates(context);
   const media = startMedia(context);
   const messaging = await startMessaging(context, media);
+  const moments = await startMoments(context, media);
   const push = startPushRegistration(context);
 
   return {
     ...context,
     media,
     messaging,
+    moments,
     push,
   };
 }

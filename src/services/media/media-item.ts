@@ -7,6 +7,9 @@ import type {
   RemoteMediaSource,
 } from './types';
 
+/** The first element of the key of a media URI query; the second is the source's key. */
+export const MEDIA_URI_QUERY_KEY = 'media-uri';
+
 export function toStagedMediaItem(media: PreparedMedia): MediaItem {
   return {
     type: media.type,

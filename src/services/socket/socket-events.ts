@@ -10,6 +10,10 @@ export type ServerEvents = {
   'presence:changed': Schemas['Presence'];
   'devices:changed': Schemas['DevicesChanged'];
   'friends:changed': Schemas['FriendsChanged'];
+  'moment:activity': Schemas['MomentActivityChanged'];
+  'moment:created': Schemas['MomentCreated'];
+  'moment:reactions': Schemas['MomentReactionsChanged'];
+  'moments:changed': Schemas['MomentsChanged'];
 };
 
 /** Each event that the app emits. `ack` is the `data` of a successful ack. */

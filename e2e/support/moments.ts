@@ -1,0 +1,93 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { AccountServices } from '@/services/account/account-services';
+import type { Audience, Moment } from '@/services/moments/types';
+
+import { makeFriends } from '../../dev/seed/friends';
+import type { SeedPhotoName } from '../../dev/seed/seed-photos';
+import type { TestUser } from '../../dev/seed/test-user';
+import { pressButton } from './auth';
+import { choosePhotos } from './chats';
+import { test as base } from './fixtures';
+
+/** Adds Ana and her friend Bruno. */
+export const test = base.extend<{ ana: TestUser; bruno: TestUser }>({
+  ana: async ({ createUser }, use) => use(await createUser('ana')),
+  bruno: async ({ ana, createUser }, use) => {
+    const bruno = await createUser('bruno');
+    await makeFriends(ana.account, bruno.account);
+    await use(bruno);
+  },
+});
+
+export function getCard(page: Page, caption: string): Locator {
+  return page.getByRole('article').filter({ hasText: caption });
+}
+
+export async function setAudience(
+  { api }: AccountServices,
+  { id }: Moment,
+  audience: Audience,
+  version = 1,
+): Promise<void> {
+  await api.PUT('/moments/audience', {
+    body: { moments: [{ id, version }], audience },
+  });
+}
+
+/** Starts in the composer. */
+export async function addPhotos(
+  page: Page,
+  t: TFunction,
+  photoNames: SeedPhotoName[],
+): Promise<void> {
+  await pressButton(page, t('moments.composer.addMedia'));
+  await choosePhotos(page, t, photoNames);
+}
+
+/** Fails the upload with this 1-based number, and returns a function that counts the uploads. */
+export async function failUpload(
+  page: Page,
+  uploadNumber: number,
+): Promise<() => number> {
+  let uploadCount = 0;
+
+  await page.route('**/media?purpose=moment', (route) => {
+    uploadCount += 1;
+    return uploadCount === uploadNumber ? route.abort() : route.continue();
+  });
+
+  return () => uploadCount;
+}
+
+export async function scrollFeed(page: Page, offset: number): Promise<void> {
+  await page.getByTestId('moment-feed').evaluate((feed, top) => {
+    feed.scrollTop = top;
+  }, offset);
+}
+
+/** Returns the names of the Moments' files in the browser's media cache. */
+export function listCachedFiles(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    function waitForResult<Result>(
+      request: IDBRequest<Result>,
+    ): Promise<Result> {
+      return new Promise((resolve) => {
+        request.onsuccess = () => resolve(request.result);
+      });
+    }
+
+    const names: string[] = [];
+    for (const { name = '' } of await indexedDB.databases()) {
+      const database = await waitForResult(indexedDB.open(name));
+      for (const storeName of Array.from(database.objectStoreNames)) {
+        const store = database.transaction(storeName).objectStore(storeName);
+        names.push(...(await waitForResult(store.getAllKeys())).map(String));
+      }
+      database.close();
+    }
+
+    return names.filter((name) => name.startsWith('moment-'));
+  });
+}

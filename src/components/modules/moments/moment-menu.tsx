@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
+import { useAppNavigation } from '@/hooks/app/use-app-navigation';
+import type { Moment } from '@/services/moments/types';
+
+interface Props {
+  moment: Moment;
+  onSelect(kind: 'audience' | 'deletion'): void;
+  onClose(): void;
+}
+
+export function MomentMenu({ moment, onSelect, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  const likesAction: SheetAction = {
+    label: t('moments.menu.seeLikes'),
+    icon: 'heart-outline',
+    onPress: () => navigation.navigate('MomentLikes', { momentId: moment.id }),
+  };
+  const ownerActions: SheetAction[] = [
+    {
+      label: t('moments.menu.changeAudience'),
+      icon: 'people-outline',
+      onPress: () => onSelect('audience'),
+    },
+    {
+      label: t('moments.menu.delete'),
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => onSelect('deletion'),
+    },
+  ];
+  const profileAction: SheetAction = {
+    label: t('moments.menu.viewProfile'),
+    icon: 'person-outline',
+    onPress: () =>
+      navigation.navigate('UserProfile', { userId: moment.owner.id }),
+  };
+
+  return (
+    <ActionSheet
+      visible
+      title={t('moments.card.label', { name: moment.owner.displayName })}
+      actions={[
+        likesAction,
+        ...(moment.sharing ? ownerActions : [profileAction]),
+      ]}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAccount } from '@/hooks/app/use-account';
+import { type PagedQuery, usePagedQuery } from '@/hooks/use-paged-query';
+import { unwrapResponse } from '@/services/api/client';
+import type { Schemas } from '@/services/api/types';
+import { momentQueryKeys } from '@/services/moments/moment-queries';
+
+export function useUnreadActivityCount(): number {
+  const { api } = useAccount();
+
+  const { data } = useQuery({
+    queryKey: momentQueryKeys.unreadCount,
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/moment-activity/unread-count', { signal })),
+  });
+
+  return data?.unreadCount ?? 0;
+}
+
+/** Lists the activity, and marks it as read while the screen is focused. */
+export function useMomentActivity(): PagedQuery<Schemas['MomentActivity']> {
+  const { api, queryClient } = useAccount();
+  const isFocused = useIsFocused();
+
+  const query = usePagedQuery({
+    queryKey: [...momentQueryKeys.activity, 'list'],
+    fetchPage: (cursor, signal) =>
+      unwrapResponse(
+        api.GET('/moment-activity', { params: { query: { cursor } }, signal }),
+      ),
+  });
+
+  // After a failure the badge stays, and the next visit marks the activity.
+  const { mutate: markRead } = useMutation({
+    mutationFn: (until: string) =>
+      api.POST('/moment-activity/read', { body: { until } }),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: momentQueryKeys.unreadCount }),
+  });
+
+  const newestUnreadAt = query.data?.find(({ isRead }) => !isRead)?.createdAt;
+
+  useEffect(() => {
+    if (isFocused && newestUnreadAt) {
+      markRead(newestUnreadAt);
+    }
+  }, [isFocused, newestUnreadAt, markRead]);
+
+  return query;
+}

@@ -114,9 +114,14 @@ export async function seedMoments(accounts: SeedAccounts): Promise<void> {
     ...content
   } of MOMENTS) {
     const exceptUserIds = except.map((login) => accounts[login].userId);
-    const { id } = await shareMoment(accounts[owner], {
+    const { id, createdAt } = await shareMoment(accounts[owner], {
       ...content,
       exceptUserIds,
+    });
+
+    // Leaves only the reactions to the newest Moment unread.
+    await accounts[owner].api.POST('/moment-activity/read', {
+      body: { until: createdAt },
     });
 
     await Promise.all(likes.map((login) => likeMoment(accounts[login], id)));

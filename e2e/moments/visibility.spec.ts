@@ -209,7 +209,7 @@ test('a device that was offline catches up on reconnect', async ({
   const phone = await openPhone(bruno, { path: 'moments' });
   await expect(getCard(phone.page, 'Sunset')).toBeVisible();
   await phone.goOffline();
-  await expect(phone.page.getByText('your saved Moments')).toBeVisible();
+  await expect(phone.page.getByText('Showing saved Moments')).toBeVisible();
 
   await setAudience(ana.account, lostMoment, 'only_me');
   await setAudience(ana.account, gainedMoment, 'friends');

@@ -14,6 +14,8 @@ test('feed and audience', async ({ seededUsers, openPhone, t }) => {
   await firstCard
     .getByRole('button', { name: t('moments.audience.name.close') })
     .click();
+  await expect(page.getByText(t('moments.audience.noChange'))).toBeVisible();
+  await captureScreen(page, 'moments/audience-unchanged');
   await page
     .getByRole('radio', { name: t('moments.audience.name.except') })
     .click();
@@ -97,7 +99,8 @@ test('detail, likes, activity and grids', async ({
 });
 
 test('composer', async ({ ana, bruno, openPhone, t }) => {
-  const { page } = await openPhone(ana, { path: 'moments/new' });
+  const { page } = await openPhone(ana, { path: 'moments' });
+  await pressButton(page, t('moments.composer.title'));
   await expect(
     page.getByText(t('moments.audience.personCount', { count: 1 })),
   ).toBeVisible();

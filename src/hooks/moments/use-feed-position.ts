@@ -1,7 +1,10 @@
 import { partition } from 'es-toolkit';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Moment } from '@/services/moments/types';
+
+/** FlashList updates the row that it keeps in position 100 ms after the last scroll event. */
+const RELEASE_DELAY_MS = 200;
 
 interface FeedPosition {
   shownMoments: Moment[];
@@ -11,22 +14,29 @@ interface FeedPosition {
 }
 
 export function useFeedPosition(moments: Moment[]): FeedPosition {
+  const [isAtTop, setIsAtTop] = useState(true);
   const [newestShownMs, setNewestShownMs] = useState<number | null>(null);
+  const [newest] = moments;
+
+  if (!isAtTop && newest && newestShownMs === null) {
+    setNewestShownMs(Date.parse(newest.createdAt));
+  }
+
+  useEffect(() => {
+    if (!isAtTop) {
+      return undefined;
+    }
+
+    const timer = setTimeout(() => setNewestShownMs(null), RELEASE_DELAY_MS);
+
+    return () => clearTimeout(timer);
+  }, [isAtTop]);
+
   const [shownMoments, deferredMoments] = partition(
     moments,
     ({ createdAt }) =>
       newestShownMs === null || Date.parse(createdAt) <= newestShownMs,
   );
-
-  function setIsAtTop(isAtTop: boolean): void {
-    const [newest] = moments;
-
-    if (isAtTop || !newest) {
-      setNewestShownMs(null);
-    } else if (newestShownMs === null) {
-      setNewestShownMs(Date.parse(newest.createdAt));
-    }
-  }
 
   return { shownMoments, deferredMoments, setIsAtTop };
 }

@@ -1,12 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { difference } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/hooks/app/use-account';
 import { type PagedQuery, usePagedQuery } from '@/hooks/use-paged-query';
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 import { momentQueryKeys } from '@/services/moments/moment-queries';
+
+interface MomentActivityList {
+  query: PagedQuery<Schemas['MomentActivity']>;
+  /** The entries that were unread at some time during this visit. */
+  newIds: string[];
+}
 
 export function useUnreadActivityCount(): number {
   const { api } = useAccount();
@@ -21,9 +28,10 @@ export function useUnreadActivityCount(): number {
 }
 
 /** Lists the activity, and marks it as read while the screen is focused. */
-export function useMomentActivity(): PagedQuery<Schemas['MomentActivity']> {
+export function useMomentActivity(): MomentActivityList {
   const { api, queryClient } = useAccount();
   const isFocused = useIsFocused();
+  const [newIds, setNewIds] = useState<string[]>([]);
 
   const query = usePagedQuery({
     queryKey: [...momentQueryKeys.activity, 'list'],
@@ -41,7 +49,16 @@ export function useMomentActivity(): PagedQuery<Schemas['MomentActivity']> {
       queryClient.invalidateQueries({ queryKey: momentQueryKeys.unreadCount }),
   });
 
-  const newestUnreadAt = query.data?.find(({ isRead }) => !isRead)?.createdAt;
+  const unreadEntries = query.data?.filter(({ isRead }) => !isRead) ?? [];
+  const newestUnreadAt = unreadEntries[0]?.createdAt;
+
+  const addedIds = difference(
+    unreadEntries.map(({ id }) => id),
+    newIds,
+  );
+  if (addedIds.length > 0) {
+    setNewIds([...newIds, ...addedIds]);
+  }
 
   useEffect(() => {
     if (isFocused && newestUnreadAt) {
@@ -49,5 +66,5 @@ export function useMomentActivity(): PagedQuery<Schemas['MomentActivity']> {
     }
   }, [isFocused, newestUnreadAt, markRead]);
 
-  return query;
+  return { query, newIds };
 }

@@ -43,7 +43,7 @@ export function useDraftPublishing(): DraftPublishing {
 
     // The user may have left the composer during the upload.
     if (navigation.isFocused()) {
-      navigation.goBack();
+      navigation.popTo('Tabs', { screen: 'Moments' });
     }
     platform.haptics.play('success');
     showToast(t('moments.composer.shared'));

@@ -1,7 +1,7 @@
 export const moments = {
   feed: {
     newMoments: 'New Moments',
-    offline: "You're offline. These are your saved Moments.",
+    offline: "You're offline. Showing saved Moments.",
     emptyTitle: 'No Moments yet',
     emptyDescription:
       'Photos and videos from your friends show up here. Add a few people to get started.',
@@ -40,7 +40,8 @@ export const moments = {
   detail: {
     title: 'Moment',
     unavailableTitle: "This Moment isn't available",
-    unavailableDescription: "It was deleted, or it isn't shared with you.",
+    unavailableDescription:
+      "It may have been deleted, or it isn't shared with you.",
     backToFeed: 'Back to Moments',
   },
   comments: {

@@ -13,7 +13,7 @@ import { useMomentActivity } from '@/hooks/moments/use-moment-activity';
 export function MomentActivityScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useMomentActivity();
+  const { query, newIds } = useMomentActivity();
 
   return (
     <Screen header={<Header title={t('moments.activity.title')} />}>
@@ -21,7 +21,12 @@ export function MomentActivityScreen(): ReactElement {
       <PagedList
         query={query}
         getKey={(activity) => activity.id}
-        renderRow={(activity) => <ActivityRow activity={activity} />}
+        renderRow={(activity) => (
+          <ActivityRow
+            activity={activity}
+            isNew={newIds.includes(activity.id)}
+          />
+        )}
         emptyState={
           <EmptyState
             icon="notifications-outline"

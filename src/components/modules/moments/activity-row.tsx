@@ -18,15 +18,16 @@ import { UserAvatar } from './user-avatar';
 
 const THUMBNAIL_SIZE = 52;
 
-export function ActivityRow({
-  activity,
-}: {
+interface Props {
   activity: Schemas['MomentActivity'];
-}): ReactElement {
+  isNew: boolean;
+}
+
+export function ActivityRow({ activity, isNew }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { actor, momentId, media, text, isRead } = activity;
+  const { actor, momentId, media, text } = activity;
   const isLike = activity.kind === 'like';
   const commentKey = activity.isOwnMoment ? 'commented' : 'alsoCommented';
   useRetainedMoments([momentId]);
@@ -58,7 +59,7 @@ export function ActivityRow({
             : t(`moments.activity.${commentKey}`, { text })}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {!isRead && (
+          {isNew && (
             <Text variant="caption" weight="bold" color="primaryText">
               {t('moments.activity.unread')}
               {' · '}

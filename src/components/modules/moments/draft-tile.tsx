@@ -55,7 +55,7 @@ export function DraftTile({
         delayLongPress={DRAG_DELAY_MS}
         style={styles.fill}
       >
-        <MediaTile item={toStagedMediaItem(item.media)} style={styles.fill} />
+        <MediaTile item={toStagedMediaItem(item.media)} style={styles.media} />
         {item.hasFailed && (
           <View style={[StyleSheet.absoluteFill, styles.scrim]}>
             <Icon name="refresh" size={26} color="onPrimary" />
@@ -114,6 +114,8 @@ export function DraftTile({
 const useStyles = createStyles(({ colors }) => ({
   tile: { flex: 1, overflow: 'hidden', borderRadius: radii.input },
   fill: { flex: 1 },
+  // A browser's own image drag would cancel the reorder gesture.
+  media: { flex: 1, pointerEvents: 'none' },
   scrim: {
     alignItems: 'center',
     justifyContent: 'center',

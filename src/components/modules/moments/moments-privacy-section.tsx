@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PrivacyOptionGroup } from '@/components/modules/privacy/privacy-option-group';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Skeleton } from '@/components/ui/skeleton';
 import { showErrorToast } from '@/components/ui/toast';
-import { radii } from '@/config/theme';
+import { radii, spacing } from '@/config/theme';
 import {
   useMomentSettings,
   useUpdateMomentSettings,
@@ -55,7 +56,7 @@ export function MomentsPrivacySection(): ReactElement {
   const { privacy, hiddenUsers } = query.data;
 
   return (
-    <>
+    <View style={styles.section}>
       <PrivacyOptionGroup
         title={t('moments.privacy.title')}
         description={t('moments.privacy.description')}
@@ -96,6 +97,8 @@ export function MomentsPrivacySection(): ReactElement {
           onClose={closeHiddenList}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ section: { marginBottom: spacing.lg } });

@@ -45,6 +45,7 @@ export function registerDefaultRoutes(
   }));
   api.on('GET', '/me', () => user);
   api.on('GET', '/devices', () => []);
+  api.on('GET', '/history-transfers', () => []);
   api.on('GET', '/conversations', () => ({ items: [], nextCursor: null }));
   api.on('PUT', '/me/push-token', () => undefined);
 }

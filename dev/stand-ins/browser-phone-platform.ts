@@ -6,6 +6,7 @@ import { createWebMedia } from '@/platform/web/media';
 import { createWebPlatform } from '@/platform/web/web-platform';
 
 import { createMemoryNotifications } from './memory-capabilities';
+import { PastedQrCamera } from './pasted-qr-camera';
 import { createScriptedPermissions } from './scripted-permissions';
 
 const KEY_PREFIX = 'stand-in:';
@@ -52,6 +53,7 @@ export function createBrowserPhonePlatform(): Platform {
     media: createWebMedia('ciranda-browser-phone'),
     notifications: createMemoryNotifications(),
     permissions: createScriptedPermissions(presets),
+    qrCamera: PastedQrCamera,
     secureStore,
   };
 }

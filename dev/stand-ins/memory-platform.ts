@@ -10,6 +10,7 @@ import {
   createMemoryNotifications,
 } from './memory-capabilities';
 import { createMemoryMedia } from './memory-media';
+import { createMemoryQrCamera } from './memory-qr-camera';
 import {
   createMemoryKeyValueStore,
   createMemorySecureStore,
@@ -37,6 +38,7 @@ export function createMemoryPlatform(
     network: createMemoryNetwork(),
     notifications: createMemoryNotifications(),
     permissions: createScriptedPermissions(new Map()),
+    qrCamera: createMemoryQrCamera(),
     secureStore,
   } satisfies Platform;
 }

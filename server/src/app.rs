@@ -13,6 +13,8 @@ pub fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::auth::create_router())
         .merge(crate::users::create_router())
         .merge(crate::devices::create_router())
+        .merge(crate::device_links::create_router())
+        .merge(crate::history_transfers::create_router())
         .merge(crate::friends::create_router())
         .merge(crate::media::create_router())
         .merge(crate::moments::create_router())
@@ -47,6 +49,16 @@ pub fn create_job_registry() -> JobRegistry {
         "delete_expired_auth_records",
         "0 */10 * * * *",
         crate::auth::delete_expired_auth_records,
+    );
+    jobs.add_periodic(
+        "delete_expired_device_links",
+        "0 * * * * *",
+        crate::device_links::delete_expired_device_links,
+    );
+    jobs.add_periodic(
+        "delete_revoked_transfers",
+        "0 0 * * * *",
+        crate::history_transfers::delete_revoked_transfers,
     );
 
     jobs.add_periodic(

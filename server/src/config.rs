@@ -2,12 +2,15 @@
 
 use std::net::IpAddr;
 use std::num::NonZeroU32;
+use std::path::PathBuf;
 
 use anyhow::Context;
 use axum::http::HeaderValue;
 use clap::Args;
 use tracing_subscriber::EnvFilter;
 use url::Url;
+
+use crate::web::parse_web_directory;
 
 const DEFAULT_LOG_FILTER: &str = "warn,ciranda_server=info,ciranda_dev=info";
 
@@ -26,6 +29,10 @@ pub struct Config {
     /// Where uploads are stored: a directory, or `s3://<bucket>` with the `AWS_*` variables.
     #[arg(long, env)]
     pub media_store: String,
+
+    /// The exported web build to serve. Without it, the server has no desktop app.
+    #[arg(long, env, value_parser = parse_web_directory)]
+    pub web_directory: Option<PathBuf>,
 
     /// IP address to listen on.
     #[arg(long, env, default_value = "0.0.0.0")]

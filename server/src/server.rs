@@ -12,7 +12,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::middleware::apply_middleware;
 use crate::state::AppState;
-use crate::{app, jobs, realtime};
+use crate::{app, jobs, realtime, web};
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
@@ -57,8 +57,11 @@ pub async fn serve_http(
     let (socket_layer, socket_io) =
         realtime::create_layer(state.clone(), app::create_event_registry());
     let api_routes = Router::from(app::create_api_router().with_state(state.clone()));
-    let router =
-        apply_middleware(api_routes.merge(extra_routes), &state.config).layer(socket_layer);
+    let mut routes = api_routes.merge(extra_routes);
+    if let Some(web_directory) = &state.config.web_directory {
+        routes = routes.merge(web::create_router(web_directory));
+    }
+    let router = apply_middleware(routes, &state.config).layer(socket_layer);
 
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {

@@ -5,6 +5,7 @@ import { useSessionState } from '@/hooks/app/use-session-state';
 import { accountScreens } from './areas/account';
 import { authScreens, passwordResetScreens } from './areas/auth';
 import { chatsScreens } from './areas/chats';
+import { devicesScreens } from './areas/devices';
 import { friendsScreens } from './areas/friends';
 import { momentsScreens } from './areas/moments';
 import { PhoneTabs, tabPaths } from './phone-tabs';
@@ -27,6 +28,7 @@ export const phoneStack = createNativeStackNavigator({
         Tabs: { screen: PhoneTabs, linking: { screens: tabPaths } },
         ...accountScreens,
         ...chatsScreens,
+        ...devicesScreens,
         ...friendsScreens,
         ...momentsScreens,
       },

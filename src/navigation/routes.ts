@@ -6,6 +6,7 @@ import type {
 import type { AccountRoutes } from './areas/account';
 import type { AuthRoutes, PasswordResetRoutes } from './areas/auth';
 import type { ChatsRoutes } from './areas/chats';
+import type { DevicesRoutes } from './areas/devices';
 import type { FriendsRoutes } from './areas/friends';
 import type { MomentsRoutes } from './areas/moments';
 
@@ -21,6 +22,7 @@ export type RootRoutes = {
 } & AccountRoutes &
   AuthRoutes &
   ChatsRoutes &
+  DevicesRoutes &
   FriendsRoutes &
   MomentsRoutes &
   PasswordResetRoutes;

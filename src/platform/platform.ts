@@ -9,6 +9,7 @@ import type { MediaPlatform } from './media';
 import type { NetworkMonitor } from './network';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
+import type { QrCamera } from './qr-camera';
 import type { SecureStore } from './secure-store';
 
 export interface DeviceDescription {
@@ -31,5 +32,7 @@ export interface Platform {
   network: NetworkMonitor;
   notifications: Notifications;
   permissions: Permissions;
+  /** Null on the desktop, which scans nothing. */
+  qrCamera: QrCamera | null;
   secureStore: SecureStore;
 }

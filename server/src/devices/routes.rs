@@ -24,15 +24,24 @@ pub fn create_router() -> OpenApiRouter<AppState> {
         .routes(routes!(update_push_token))
 }
 
-/// Lists the caller's active and signed-out devices, oldest first.
+/// Lists the caller's active and signed-out devices, oldest first. A connected device was last
+/// seen now.
 #[utoipa::path(get, path = "/devices", tag = "devices", responses((status = 200, body = [Device])))]
 async fn list_devices(
     State(state): State<AppState>,
     caller: AuthenticatedDevice,
 ) -> ApiResult<Json<Vec<Device>>> {
-    Ok(Json(
-        queries::list_devices(&state.db, caller.user_id).await?,
-    ))
+    let mut devices = queries::list_devices(&state.db, caller.user_id).await?;
+    let device_ids: Vec<Uuid> = devices.iter().map(|device| device.id).collect();
+    let connected_ids = state.realtime.list_connected_devices(&device_ids).await;
+
+    for device in &mut devices {
+        if connected_ids.contains(&device.id) {
+            device.last_seen_at = state.now();
+        }
+    }
+
+    Ok(Json(devices))
 }
 
 /// Revokes one of the caller's devices: its session ends, and it receives no further keys.

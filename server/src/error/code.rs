@@ -34,6 +34,9 @@ pub enum ErrorCode {
     DeviceRevoked,
     DeviceLimitReached,
     ResetLinkExpired,
+    LinkInvalid,
+    LinkExpired,
+    LinkAlreadyUsed,
 
     // Friends and blocks
     UserBlocked,
@@ -82,6 +85,9 @@ impl ErrorCode {
             Self::InvalidCredentials | Self::InvalidSignature => StatusCode::FORBIDDEN,
             Self::ChallengeExpired | Self::ResetLinkExpired => StatusCode::GONE,
             Self::DeviceRevoked | Self::DeviceLimitReached => StatusCode::CONFLICT,
+            Self::LinkInvalid => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::LinkExpired => StatusCode::GONE,
+            Self::LinkAlreadyUsed => StatusCode::CONFLICT,
 
             Self::UserBlocked | Self::UserUnavailable => StatusCode::FORBIDDEN,
             Self::NotFriends | Self::FriendLimitReached => StatusCode::CONFLICT,

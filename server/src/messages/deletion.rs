@@ -10,6 +10,7 @@ use super::types::{Message, MessageKind};
 use crate::auth::AuthenticatedDevice;
 use crate::conversations::lock_membership;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::history_transfers::delete_transferred_keys;
 use crate::media::{MediaPurpose, discard_media};
 use crate::state::AppState;
 
@@ -80,6 +81,7 @@ async fn erase_message(
     .execute(&mut *transaction)
     .await?;
 
+    delete_transferred_keys(&mut *transaction, message_id).await?;
     discard_media(
         transaction,
         MediaPurpose::MessageAttachment,

@@ -24,6 +24,11 @@ export const errors = {
   invalid_credentials: "The email, phone or password isn't right.",
   challenge_expired: 'That took a while. Please sign in again.',
   device_limit_reached: 'This account has too many devices. Remove one first.',
+  link_invalid:
+    "This isn't a code for linking a device. Scan the one that Ciranda shows on your computer.",
+  link_expired: 'This code has expired. Scan the new one on your computer.',
+  link_already_used:
+    'This code was already used. Reload Ciranda on your computer for a new one.',
   reset_link_expired: 'This link has expired or was already used.',
   photo_conversion_failed:
     "This photo can't be converted on this device. Try a JPEG or PNG.",

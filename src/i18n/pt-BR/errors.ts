@@ -24,6 +24,11 @@ export const errors: Catalog['errors'] = {
   invalid_credentials: 'E-mail, celular ou senha incorretos.',
   challenge_expired: 'Passou muito tempo. Entre de novo.',
   device_limit_reached: 'Esta conta tem aparelhos demais. Remova um antes.',
+  link_invalid:
+    'Este não é um código para conectar aparelho. Leia o que o Ciranda mostra no computador.',
+  link_expired: 'Este código expirou. Leia o novo código no computador.',
+  link_already_used:
+    'Este código já foi usado. Recarregue o Ciranda no computador para gerar outro.',
   reset_link_expired: 'Este link expirou ou já foi usado.',
   photo_conversion_failed:
     'Não dá para converter esta foto neste aparelho. Tente um JPEG ou PNG.',

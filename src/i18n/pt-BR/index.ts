@@ -7,11 +7,13 @@ import { chats } from './chats';
 import { common } from './common';
 import { conversation } from './conversation';
 import { desktop } from './desktop';
+import { devices } from './devices';
 import { errors } from './errors';
 import { friends } from './friends';
 import { media } from './media';
 import { moments } from './moments';
 import { privacy } from './privacy';
+import { scanner } from './scanner';
 import { tabs } from './tabs';
 
 export const ptBR: Catalog = {
@@ -22,10 +24,12 @@ export const ptBR: Catalog = {
   common,
   conversation,
   desktop,
+  devices,
   errors,
   friends,
   media,
   moments,
   privacy,
+  scanner,
   tabs,
 };

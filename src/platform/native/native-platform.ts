@@ -13,6 +13,7 @@ import { createNativeMedia } from './media';
 import { createNativeNetwork } from './network';
 import { nativeNotifications } from './notifications';
 import { nativePermissions } from './permissions';
+import { NativeQrCamera } from './qr-camera';
 import { nativeSecureStore } from './secure-store';
 
 function describeDevice(): DeviceDescription {
@@ -40,6 +41,7 @@ export function createNativePlatform(): Platform {
     network: createNativeNetwork(),
     notifications: nativeNotifications,
     permissions: nativePermissions,
+    qrCamera: NativeQrCamera,
     secureStore: nativeSecureStore,
   };
 }

@@ -27,6 +27,7 @@ export function createWebPlatform(): Platform {
     network: createWebNetwork(),
     notifications: webNotifications,
     permissions: webPermissions,
+    qrCamera: null,
     secureStore: createWebSecureStore(),
   };
 }

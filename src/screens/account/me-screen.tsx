@@ -57,6 +57,11 @@ export function MeScreen(): ReactElement {
                 title={t('privacy.title')}
                 onPress={() => navigation.navigate('Privacy')}
               />
+              <ListRow
+                icon="laptop-outline"
+                title={t('devices.title')}
+                onPress={() => navigation.navigate('Devices')}
+              />
             </ListGroup>
             <ListGroup>
               <ListRow

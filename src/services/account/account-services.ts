@@ -1,3 +1,8 @@
+import {
+  type DesktopLinking,
+  startDesktopLinking,
+} from '@/services/devices/desktop-linking';
+import { startHistoryTransferUpdates } from '@/services/devices/history-transfers';
 import { startFriendUpdates } from '@/services/friends/friend-queries';
 import { type MediaService, startMedia } from '@/services/media/media-service';
 import {
@@ -16,6 +21,7 @@ import {
 import type { AccountContext } from './account-context';
 
 export interface AccountServices extends AccountContext {
+  desktopLinking: DesktopLinking;
   media: MediaService;
   messaging: Messaging;
   moments: MomentService;
@@ -33,10 +39,12 @@ export async function startAccountServices(
   const media = startMedia(context);
   const messaging = await startMessaging(context, media);
   const moments = await startMoments(context, media);
+  startHistoryTransferUpdates(context, messaging);
   const push = startPushRegistration(context);
 
   return {
     ...context,
+    desktopLinking: startDesktopLinking(context),
     media,
     messaging,
     moments,

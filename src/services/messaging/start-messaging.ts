@@ -60,6 +60,8 @@ export interface Messaging
   queueStore: SendQueueStore;
   notifyTyping: NotifyTyping;
   getMessageActions(conversationId: string): MessageActions;
+  /** Reads again the messages that had no key, after a history transfer. */
+  reloadMissingMessages(): Promise<void>;
   /** Covers the devices that messages to `peerId` are encrypted for. */
   getSafetyNumber(peerId: string): Promise<string[]>;
 }
@@ -119,6 +121,14 @@ export async function startMessaging(
 
     getMessageActions: (conversationId) =>
       createMessageActions(context, queue, conversationId),
+
+    async reloadMissingMessages() {
+      // Histories come first: a new preview could replace a history's only message without a key.
+      for (const id of Object.keys(store.getState().conversations)) {
+        await historySync.reloadIncompleteHistory(id);
+      }
+      await list.refreshList();
+    },
 
     async getSafetyNumber(peerId) {
       const conversationId = await actions.openDirectChat(peerId);

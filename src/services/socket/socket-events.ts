@@ -14,6 +14,7 @@ export type ServerEvents = {
   'moment:created': Schemas['MomentCreated'];
   'moment:reactions': Schemas['MomentReactionsChanged'];
   'moments:changed': Schemas['MomentsChanged'];
+  'history-transfer:changed': Schemas['HistoryTransfer'];
 };
 
 /** Each event that the app emits. `ack` is the `data` of a successful ack. */

@@ -118,6 +118,7 @@ fn create_config(
         database_url: test_database.url.clone(),
         database_pool_size: POOL_SIZE.try_into().unwrap(),
         media_store: media_directory.path().display().to_string(),
+        web_directory: None,
         host: address.ip(),
         port: address.port(),
         public_url: format!("http://{address}").parse().unwrap(),

@@ -3,6 +3,7 @@ import type { Schemas } from '@/services/api/types';
 import { type StoredConversation, storeUsers } from '@/state/messaging-store';
 import { mapInTimeSlices } from '@/utils/map-in-time-slices';
 
+import { isKeyMissing } from '../history/history';
 import type { HistoryWriter } from '../history/history-writer';
 import type { MessagingContext } from '../messaging-context';
 import { mergeConversation, mergeReadMarker } from './conversation-merge';
@@ -56,9 +57,11 @@ export function createConversationList(
     preview,
   }: Schemas['Conversation']): Promise<void> {
     const previewId = preview.messages[0]?.id;
+    const lastMessage = writer.getHistory(id).messages.at(-1);
     const isKnown =
       getConversation(id)?.lastSequenceNumber === lastSequenceNumber &&
-      writer.getHistory(id).messages.at(-1)?.id === previewId;
+      lastMessage?.id === previewId &&
+      !(lastMessage && isKeyMissing(lastMessage));
 
     if (!isKnown) {
       writer.writeEntries(id, await writer.decryptMessageSet(id, preview));

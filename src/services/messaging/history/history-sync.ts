@@ -4,7 +4,7 @@ import { createTaskQueue, type EnqueueTask } from '@/utils/task-queue';
 
 import type { MessagingContext } from '../messaging-context';
 import type { DeviceDirectory } from '../trust/device-directory';
-import { hasOlderMessages, mergeEntries } from './history';
+import { hasOlderMessages, isKeyMissing, mergeEntries } from './history';
 import { readCachedHistory } from './history-cache';
 import type { HistoryWriter } from './history-writer';
 
@@ -19,6 +19,8 @@ export interface HistorySync {
   restoreHistory(conversationId: string): Promise<void>;
   /** Brings the history up to the conversation's last sequence number. */
   syncHistory(conversationId: string): Promise<void>;
+  /** Fetches the newest page again if the loaded history has messages without a key. */
+  reloadIncompleteHistory(conversationId: string): Promise<void>;
   loadOlderPage(conversationId: string): Promise<void>;
   /** Loads older pages until one holds the message. False if none does. */
   loadUntilMessage(conversationId: string, messageId: string): Promise<boolean>;
@@ -167,6 +169,19 @@ export function createHistorySync(
 
     syncHistory: (conversationId) =>
       enqueueRequest(conversationId, () => catchUp(conversationId)),
+
+    reloadIncompleteHistory: (conversationId) =>
+      enqueueRequest(conversationId, async () => {
+        const { coveredSequenceNumber, messages, quotedMessages } =
+          writer.getHistory(conversationId);
+        const hasMissingKey = [...messages, ...quotedMessages].some(
+          isKeyMissing,
+        );
+
+        if (coveredSequenceNumber !== null && hasMissingKey) {
+          await loadNewestPage(conversationId);
+        }
+      }),
 
     loadOlderPage: (conversationId) =>
       enqueueRequest(conversationId, () =>

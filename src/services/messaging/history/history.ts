@@ -103,6 +103,10 @@ export function trimHistory(history: History): History {
   };
 }
 
+export function isKeyMissing(message: StoredMessage): boolean {
+  return message.content.type === 'missing-key';
+}
+
 /** False once the history reaches the messages from before this device had keys. */
 export function hasOlderMessages(history: History): boolean {
   const oldestEncrypted = history.messages.find(

@@ -1,0 +1,4 @@
+mod history_transfer;
+mod linking;
+mod test_link;
+mod web;

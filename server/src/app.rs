@@ -21,6 +21,7 @@ pub fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::conversations::create_router())
         .merge(crate::messages::create_router())
         .merge(crate::presence::create_router())
+        .merge(crate::wallet::create_router())
 }
 
 /// Returns the handlers of the socket events that clients send.
@@ -82,6 +83,14 @@ pub fn create_job_registry() -> JobRegistry {
     );
 
     jobs.add::<crate::messages::MessagePushJob>();
+
+    jobs.add::<crate::wallet::TransactionPushJob>();
+    jobs.add::<crate::wallet::SharePushJob>();
+    jobs.add_periodic(
+        "reconcile_transactions",
+        "*/5 * * * * *",
+        crate::wallet::reconcile_transactions,
+    );
 
     jobs
 }

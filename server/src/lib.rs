@@ -3,6 +3,7 @@
 pub mod app;
 pub mod auth;
 pub mod base64_bytes;
+pub mod batcher;
 pub mod clock;
 pub mod config;
 pub mod conversations;
@@ -32,4 +33,5 @@ pub mod server;
 pub mod state;
 pub mod users;
 pub mod validation;
+pub mod wallet;
 pub mod web;

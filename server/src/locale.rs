@@ -14,3 +14,13 @@ pub enum Locale {
     #[sqlx(rename = "pt-BR")]
     PtBr,
 }
+
+impl Locale {
+    /// Returns the translation for this locale.
+    pub fn choose_text<'a>(self, english: &'a str, portuguese: &'a str) -> &'a str {
+        match self {
+            Self::En => english,
+            Self::PtBr => portuguese,
+        }
+    }
+}

@@ -32,6 +32,8 @@ use crate::app::create_api_router;
         crate::messages::UpdateMarkerRequest,
         crate::messages::MessageStatusChanged,
         crate::messages::ConversationRead,
+        crate::wallet::WalletChanged,
+        crate::wallet::SplitBillChanged,
     ))
 )]
 struct BaseDocument;

@@ -14,6 +14,7 @@ use crate::messages::MessageBatchers;
 use crate::providers::Providers;
 use crate::rate_limit::RateLimiter;
 use crate::realtime::Realtime;
+use crate::wallet::TransferBatcher;
 
 /// A cheaply cloned handle to the [`AppContext`].
 #[derive(Clone)]
@@ -28,6 +29,7 @@ pub struct AppContext {
     pub realtime: Realtime,
     pub rate_limiter: RateLimiter,
     pub message_batchers: MessageBatchers,
+    pub transfer_batcher: TransferBatcher,
     /// The work that a graceful shutdown waits for.
     pub tasks: TaskTracker,
     clock: Arc<dyn Clock>,
@@ -45,6 +47,7 @@ impl AppState {
             realtime: Realtime::default(),
             rate_limiter: RateLimiter::new(config.rate_limit_multiplier),
             message_batchers: MessageBatchers::new(&db),
+            transfer_batcher: TransferBatcher::new(&db),
             tasks: TaskTracker::new(),
             config,
             db,

@@ -47,6 +47,35 @@ pub fn parse_single_line(
     parse_text(field, &line, length)
 }
 
+/// Like [`parse_text`] for an optional field, in which blank text counts as absent.
+pub fn parse_optional_text(
+    field: &'static str,
+    text: Option<&str>,
+    max_length: usize,
+) -> ApiResult<Option<String>> {
+    let text = parse_text(field, text.unwrap_or_default(), 0..=max_length)?;
+
+    Ok(Some(text).filter(|text| !text.is_empty()))
+}
+
+/// Returns the digits of a number that may be typed with spaces, dots and dashes.
+pub fn parse_digits(
+    field: &'static str,
+    text: &str,
+    digit_count: RangeInclusive<usize>,
+) -> ApiResult<String> {
+    let is_separator = |character: char| character.is_whitespace() || ".-".contains(character);
+    let digits = text.replace(is_separator, "");
+
+    if !digit_count.contains(&digits.len()) || !digits.bytes().all(|byte| byte.is_ascii_digit()) {
+        let (minimum, maximum) = digit_count.into_inner();
+        let requirement = format!("must have {minimum} to {maximum} digits");
+        return Err(ApiError::invalid_field(field, requirement));
+    }
+
+    Ok(digits)
+}
+
 /// Checks the number of items in a list.
 pub fn check_item_count(
     field: &'static str,

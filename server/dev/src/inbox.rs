@@ -8,6 +8,8 @@ use ciranda_server::providers::{
     Email, EmailSender, Providers, PushMessage, PushOutcome, PushSender, Sms, SmsSender,
 };
 
+use crate::gateway::FakeGateway;
+
 const MAX_RECORDED_COUNT: usize = 5000;
 
 /// The fake reports a push token that starts with this as expired.
@@ -19,6 +21,7 @@ pub struct Inbox {
     sms: Recorder<Sms>,
     emails: Recorder<Email>,
     pushes: Recorder<PushMessage>,
+    pub gateway: Arc<FakeGateway>,
 }
 
 impl Inbox {
@@ -28,6 +31,7 @@ impl Inbox {
             sms: self.clone(),
             email: self.clone(),
             push: self.clone(),
+            payment: self.gateway.clone(),
         }
     }
 

@@ -1,5 +1,6 @@
 //! Fake providers and database tooling, shared by the development server and the tests.
 
 pub mod database;
+pub mod gateway;
 pub mod inbox;
 pub mod inbox_routes;

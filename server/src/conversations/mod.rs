@@ -15,7 +15,9 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 pub use devices::{DevicePublicKeys, list_member_devices};
-pub use direct::{get_or_create_direct_conversation, require_peer_not_blocked};
+pub use direct::{
+    get_or_create_direct_conversation, get_or_create_direct_conversations, require_peer_not_blocked,
+};
 pub use membership::{
     Membership, create_not_member_error, get_membership, is_current_member, lock_membership,
 };

@@ -61,6 +61,33 @@ pub enum ErrorCode {
     GroupFull,
     DeviceMismatch,
     RecipientHasNoDevice,
+
+    // Wallet
+    InsufficientFunds,
+    DailyLimitExceeded,
+    RecipientLimitExceeded,
+    SelfTransfer,
+    IdempotencyConflict,
+    PaymentMethodUnavailable,
+    PaymentMethodDeclined,
+    PaymentMethodLimitReached,
+    GatewayUnavailable,
+    SplitSharesMismatch,
+    SplitNotOpen,
+    ShareNotOpen,
+    BalanceRemaining,
+    TransactionPending,
+
+    // Stores and orders
+    TaxIdTaken,
+    StoreNotEditable,
+    StoreNotApproved,
+    ProductLimitReached,
+    OwnStore,
+    OutOfStock,
+    TotalChanged,
+    OrderActionNotAllowed,
+    OrderUnsettled,
 }
 
 impl ErrorCode {
@@ -103,6 +130,23 @@ impl ErrorCode {
             Self::NotMember | Self::AdminRequired => StatusCode::FORBIDDEN,
             Self::NotGroup | Self::GroupFull => StatusCode::CONFLICT,
             Self::DeviceMismatch | Self::RecipientHasNoDevice => StatusCode::CONFLICT,
+
+            Self::InsufficientFunds | Self::IdempotencyConflict => StatusCode::CONFLICT,
+            Self::DailyLimitExceeded | Self::RecipientLimitExceeded => StatusCode::CONFLICT,
+            Self::SelfTransfer | Self::SplitSharesMismatch => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::PaymentMethodDeclined => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::PaymentMethodUnavailable | Self::PaymentMethodLimitReached => {
+                StatusCode::CONFLICT
+            }
+            Self::GatewayUnavailable => StatusCode::SERVICE_UNAVAILABLE,
+            Self::SplitNotOpen | Self::ShareNotOpen => StatusCode::CONFLICT,
+            Self::BalanceRemaining | Self::TransactionPending => StatusCode::CONFLICT,
+
+            Self::TaxIdTaken | Self::ProductLimitReached => StatusCode::CONFLICT,
+            Self::StoreNotEditable | Self::StoreNotApproved => StatusCode::CONFLICT,
+            Self::OwnStore => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::OutOfStock | Self::TotalChanged => StatusCode::CONFLICT,
+            Self::OrderActionNotAllowed | Self::OrderUnsettled => StatusCode::CONFLICT,
         }
     }
 }

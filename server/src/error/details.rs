@@ -38,4 +38,25 @@ pub struct ErrorDetails {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub extra_device_ids: Option<Vec<Uuid>>,
+
+    /// `insufficient_funds`, `balance_remaining`: the balance. `daily_limit_exceeded`: what is
+    /// left of today's limit.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub available_cents: Option<i64>,
+
+    /// `split_shares_mismatch`: the total minus the sum of the shares.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub difference_cents: Option<i64>,
+
+    /// `out_of_stock`: the products that cannot be bought in the requested quantity.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub product_ids: Option<Vec<Uuid>>,
+
+    /// `total_changed`: the current total.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub total_cents: Option<i64>,
 }

@@ -1,6 +1,6 @@
 //! The entries of a conversation: sending, reading, receipts, deletion and push.
 
-mod batcher;
+mod batchers;
 mod deletion;
 mod history;
 mod push;
@@ -14,13 +14,15 @@ mod types;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-pub use batcher::MessageBatchers;
+pub use batchers::MessageBatchers;
 pub use history::load_previews;
 pub use push::MessagePushJob;
 pub use queries::can_read_message;
 pub use receipts::{ConversationRead, MessageStatusChanged, UpdateMarkerRequest, update_marker};
 pub use send::{SendMessageAck, SendMessageRequest, send_message};
-pub use server_entries::{ServerEntry, StoredEntry, insert_server_entry};
+pub use server_entries::{
+    NewEntry, ServerEntry, StoredEntry, insert_server_entries, insert_server_entry,
+};
 pub use types::{MessageReference, MessageSet, SystemEvent};
 
 use crate::state::AppState;

@@ -1,6 +1,7 @@
 //! Entries that only the server writes, inside the transaction of the change that they record.
 
 use chrono::{DateTime, Utc};
+use serde::Serialize;
 use sqlx::PgConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
@@ -8,7 +9,7 @@ use uuid::Uuid;
 use super::push::MessagePushJob;
 use super::types::{Message, MessageEntry, MessageKind, MessageReference};
 use crate::error::ApiResult;
-use crate::jobs::enqueue_job;
+use crate::jobs::enqueue_jobs;
 use crate::state::AppState;
 
 pub enum ServerEntry {
@@ -17,6 +18,12 @@ pub enum ServerEntry {
         message_id: Uuid,
         sequence_number: i64,
     },
+}
+
+pub struct NewEntry {
+    pub conversation_id: Uuid,
+    pub sender_id: Uuid,
+    pub entry: ServerEntry,
 }
 
 #[must_use = "call `emit` after the transaction commits"]
@@ -44,83 +51,112 @@ pub async fn insert_server_entry(
     entry: ServerEntry,
     now: DateTime<Utc>,
 ) -> ApiResult<StoredEntry> {
-    let (kind, reference, target) = match entry {
-        ServerEntry::Reference(reference) => (reference.get_kind(), Some(reference), None),
-        ServerEntry::Deletion {
-            message_id,
-            sequence_number,
-        } => (
-            MessageKind::Deletion,
-            None,
-            Some((message_id, sequence_number)),
-        ),
-    };
-    let (target_message_id, target_sequence_number) = target.unzip();
-    let id = Uuid::now_v7();
-
-    let sequence_number = sqlx::query_scalar!(
-        r#"
-        WITH conversation AS (
-            UPDATE conversations
-            SET last_sequence_number = last_sequence_number + 1,
-                last_message_at = CASE WHEN $6::uuid IS NULL THEN $5 ELSE last_message_at END,
-                membership_version = membership_version
-                    + CASE WHEN $3::message_kind IN ('system', 'deletion') THEN 1 ELSE 0 END
-            WHERE id = $2
-            RETURNING last_sequence_number
-        )
-        INSERT INTO messages (
-            id, conversation_id, sequence_number, kind, sender_id, created_at,
-            target_message_id, target_sequence_number, reference
-        )
-        SELECT $1, $2, last_sequence_number, $3, $4, $5, $6, $7, $8
-        FROM conversation
-        RETURNING sequence_number
-        "#,
-        id,
+    let new_entry = NewEntry {
         conversation_id,
-        kind as MessageKind,
         sender_id,
-        now,
-        target_message_id,
-        target_sequence_number,
-        reference.as_ref().map(Json) as Option<Json<&MessageReference>>,
+        entry,
+    };
+    let mut stored_entries = insert_server_entries(transaction, vec![new_entry], now).await?;
+
+    Ok(stored_entries.remove(0))
+}
+
+/// Like [`insert_server_entry`] for several entries, which it returns in the same order.
+pub async fn insert_server_entries(
+    transaction: &mut PgConnection,
+    new_entries: Vec<NewEntry>,
+    now: DateTime<Utc>,
+) -> anyhow::Result<Vec<StoredEntry>> {
+    let rows: Vec<EntryRow> = new_entries.into_iter().map(EntryRow::from).collect();
+    let ids: Vec<Uuid> = rows.iter().map(|row| row.id).collect();
+
+    sqlx::query_file!(
+        "src/messages/insert_server_entries.sql",
+        Json(&rows) as _,
+        now
     )
-    .fetch_one(&mut *transaction)
+    .execute(&mut *transaction)
     .await?;
 
-    let recipient_ids = sqlx::query_scalar!(
-        r#"
-        SELECT user_id
-        FROM conversation_members
-        WHERE conversation_id = $1 AND is_entry_visible(sequence_ranges, $2, $3)
-        "#,
-        conversation_id,
-        sequence_number,
-        target_sequence_number,
-    )
-    .fetch_all(&mut *transaction)
-    .await?;
+    // A separate statement, whose snapshot includes the changes of the previous lock holder.
+    let deliveries = sqlx::query_file!("src/messages/list_entry_deliveries.sql", &ids)
+        .fetch_all(&mut *transaction)
+        .await?;
 
-    if kind.has_push() {
-        enqueue_job(transaction, &MessagePushJob { message_id: id }).await?;
+    let mut stored_entries = Vec::new();
+    let mut push_jobs = Vec::new();
+    for (row, delivery) in rows.into_iter().zip(deliveries) {
+        if row.kind.has_push() && delivery.has_push_device {
+            push_jobs.push(MessagePushJob { message_id: row.id });
+        }
+
+        stored_entries.push(StoredEntry {
+            message: row.into_message(delivery.sequence_number, now),
+            recipient_ids: delivery.recipient_ids,
+        });
     }
 
-    let entry = MessageEntry {
-        id,
-        conversation_id,
-        sequence_number,
-        kind,
-        sender_id,
-        target_message_id,
-        created_at: now,
-        deleted_at: None,
-        payload: None,
-        reference,
-    };
+    if !push_jobs.is_empty() {
+        enqueue_jobs(transaction, &push_jobs).await?;
+    }
 
-    Ok(StoredEntry {
-        message: Message { entry, key: None },
-        recipient_ids,
-    })
+    Ok(stored_entries)
+}
+
+/// The columns of `messages` that are known before the insert.
+#[derive(Serialize)]
+struct EntryRow {
+    id: Uuid,
+    conversation_id: Uuid,
+    kind: MessageKind,
+    sender_id: Uuid,
+    target_message_id: Option<Uuid>,
+    target_sequence_number: Option<i64>,
+    reference: Option<MessageReference>,
+}
+
+impl From<NewEntry> for EntryRow {
+    fn from(new_entry: NewEntry) -> Self {
+        let (kind, reference, target) = match new_entry.entry {
+            ServerEntry::Reference(reference) => (reference.get_kind(), Some(reference), None),
+            ServerEntry::Deletion {
+                message_id,
+                sequence_number,
+            } => (
+                MessageKind::Deletion,
+                None,
+                Some((message_id, sequence_number)),
+            ),
+        };
+        let (target_message_id, target_sequence_number) = target.unzip();
+
+        Self {
+            id: Uuid::now_v7(),
+            conversation_id: new_entry.conversation_id,
+            kind,
+            sender_id: new_entry.sender_id,
+            target_message_id,
+            target_sequence_number,
+            reference,
+        }
+    }
+}
+
+impl EntryRow {
+    fn into_message(self, sequence_number: i64, created_at: DateTime<Utc>) -> Message {
+        let entry = MessageEntry {
+            id: self.id,
+            conversation_id: self.conversation_id,
+            sequence_number,
+            kind: self.kind,
+            sender_id: self.sender_id,
+            target_message_id: self.target_message_id,
+            created_at,
+            deleted_at: None,
+            payload: None,
+            reference: self.reference,
+        };
+
+        Message { entry, key: None }
+    }
 }

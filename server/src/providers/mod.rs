@@ -2,6 +2,7 @@
 
 mod email;
 mod http;
+mod payment;
 mod push;
 mod sms;
 
@@ -16,6 +17,10 @@ use crate::config::parse_http_url;
 
 pub use email::{Email, EmailSender, SmtpEmailSender};
 pub use http::HttpEndpoint;
+pub use payment::{
+    GatewayOperation, HttpPaymentGateway, OperationStatus, PaymentGateway, PaymentInstrument,
+    TokenizationOutcome,
+};
 pub use push::{HttpPushSender, PushMessage, PushNotification, PushOutcome, PushSender};
 pub use sms::{HttpSmsSender, Sms, SmsSender};
 
@@ -45,6 +50,14 @@ pub struct ProviderConfig {
     /// Bearer token for PUSH_URL.
     #[arg(long, env, hide_env_values = true, value_parser = NonEmptyStringValueParser::new())]
     push_token: String,
+
+    /// URL that receives a POST for each payment gateway call.
+    #[arg(long, env, value_parser = parse_http_url)]
+    payment_gateway_url: Url,
+
+    /// Bearer token for PAYMENT_GATEWAY_URL.
+    #[arg(long, env, hide_env_values = true, value_parser = NonEmptyStringValueParser::new())]
+    payment_gateway_token: String,
 }
 
 /// The provider implementations that the entry point hands to the server.
@@ -52,6 +65,7 @@ pub struct Providers {
     pub sms: Arc<dyn SmsSender>,
     pub email: Arc<dyn EmailSender>,
     pub push: Arc<dyn PushSender>,
+    pub payment: Arc<dyn PaymentGateway>,
 }
 
 impl Providers {
@@ -66,6 +80,10 @@ impl Providers {
             push: Arc::new(HttpPushSender(HttpEndpoint::new(
                 config.push_url,
                 config.push_token,
+            )?)),
+            payment: Arc::new(HttpPaymentGateway(HttpEndpoint::new(
+                config.payment_gateway_url,
+                config.payment_gateway_token,
             )?)),
         })
     }

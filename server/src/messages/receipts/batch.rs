@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::{ConversationRead, MarkerStatus, MessageStatusChanged, UpdateMarkerRequest};
 use crate::auth::AuthenticatedDevice;
-use crate::messages::batcher::BatchRequest;
+use crate::batcher::BatchRequest;
 use crate::state::AppState;
 
 pub struct PendingMarker {
@@ -32,11 +32,11 @@ struct MarkerAdvance {
 impl BatchRequest for PendingMarker {
     type Response = MarkerResult;
 
-    fn get_conversation_id(&self) -> Uuid {
+    fn get_lane_key(&self) -> Uuid {
         self.request.conversation_id
     }
 
-    async fn run_batch(state: &AppState, markers: &[Self]) -> sqlx::Result<Vec<MarkerResult>> {
+    async fn run_batch(state: &AppState, markers: &[Self]) -> anyhow::Result<Vec<MarkerResult>> {
         let results = sqlx::query_file_as!(
             MarkerResult,
             "src/messages/receipts/advance_markers.sql",

@@ -9,7 +9,7 @@ use super::fan_out::fan_out_messages;
 use super::request::SendMessageRequest;
 use crate::auth::AuthenticatedDevice;
 use crate::base64_bytes::Base64Bytes;
-use crate::messages::batcher::BatchRequest;
+use crate::batcher::BatchRequest;
 use crate::messages::types::MessageKind;
 use crate::state::AppState;
 
@@ -55,11 +55,11 @@ pub struct SendResult {
 impl BatchRequest for PendingSend {
     type Response = SendResult;
 
-    fn get_conversation_id(&self) -> Uuid {
+    fn get_lane_key(&self) -> Uuid {
         self.request.conversation_id
     }
 
-    async fn run_batch(state: &AppState, sends: &[Self]) -> sqlx::Result<Vec<SendResult>> {
+    async fn run_batch(state: &AppState, sends: &[Self]) -> anyhow::Result<Vec<SendResult>> {
         let mut columns = SendColumns::default();
         for send in sends {
             columns.append(send);

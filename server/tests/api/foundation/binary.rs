@@ -39,7 +39,9 @@ fn create_command(app: &TestApp, provider: &MockHttpServer, directory: &TempDir)
         .env("SMS_URL", provider.url.as_str())
         .env("SMS_TOKEN", "provider-secret")
         .env("PUSH_URL", provider.url.as_str())
-        .env("PUSH_TOKEN", "provider-secret");
+        .env("PUSH_TOKEN", "provider-secret")
+        .env("PAYMENT_GATEWAY_URL", provider.url.as_str())
+        .env("PAYMENT_GATEWAY_TOKEN", "provider-secret");
 
     command
 }

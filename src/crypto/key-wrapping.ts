@@ -19,23 +19,33 @@ export interface WrappedContentKey {
   wrappedKey: string;
 }
 
+interface Recipient {
+  readonly encryptionPublicKey: string;
+}
+
 interface KeyAgreement {
   privateKey: CryptoKey;
-  peerPublicKey: string;
+  peerPublicKey: CryptoKey;
   ephemeralPublicKey: string;
   recipientPublicKey: string;
 }
 
-async function deriveWrappingKey(agreement: KeyAgreement): Promise<CryptoKey> {
-  const peerPublicKey = await crypto.subtle.importKey(
+// Each send wraps for the same device objects, so each key is imported once.
+const recipientPublicKeys = new WeakMap<Recipient, CryptoKey>();
+
+function importPublicKey(publicKey: string): Promise<CryptoKey> {
+  return crypto.subtle.importKey(
     'raw',
-    decodeBase64(agreement.peerPublicKey),
+    decodeBase64(publicKey),
     { name: 'X25519' },
     true,
     [],
   );
+}
+
+async function deriveWrappingKey(agreement: KeyAgreement): Promise<CryptoKey> {
   const sharedSecret = await crypto.subtle.deriveKey(
-    { name: 'X25519', public: peerPublicKey },
+    { name: 'X25519', public: agreement.peerPublicKey },
     agreement.privateKey,
     { name: 'HKDF' },
     false,
@@ -55,16 +65,21 @@ async function deriveWrappingKey(agreement: KeyAgreement): Promise<CryptoKey> {
   );
 }
 
-/** Derives the key that wraps content keys for the holder of `recipientPublicKey`. */
-export function deriveSenderWrappingKey(
+/** Derives the key that wraps content keys for `recipient`. */
+export async function deriveSenderWrappingKey(
   ephemeralKeyPair: { privateKey: CryptoKey; publicKey: string },
-  recipientPublicKey: string,
+  recipient: Recipient,
 ): Promise<CryptoKey> {
+  const peerPublicKey =
+    recipientPublicKeys.get(recipient) ??
+    (await importPublicKey(recipient.encryptionPublicKey));
+  recipientPublicKeys.set(recipient, peerPublicKey);
+
   return deriveWrappingKey({
     privateKey: ephemeralKeyPair.privateKey,
-    peerPublicKey: recipientPublicKey,
+    peerPublicKey,
     ephemeralPublicKey: ephemeralKeyPair.publicKey,
-    recipientPublicKey,
+    recipientPublicKey: recipient.encryptionPublicKey,
   });
 }
 
@@ -84,7 +99,7 @@ export async function unwrapContentKey(
 ): Promise<CryptoKey> {
   const wrappingKey = await deriveWrappingKey({
     privateKey: recipientKeys.encryptionPrivateKey,
-    peerPublicKey: ephemeralPublicKey,
+    peerPublicKey: await importPublicKey(ephemeralPublicKey),
     ephemeralPublicKey,
     recipientPublicKey: recipientKeys.encryptionPublicKey,
   });
@@ -111,10 +126,9 @@ export async function rewrapContentKeys<Entry extends WrappedContentKey>(
   targetPublicKey: string,
 ): Promise<Entry[]> {
   const ephemeralKeyPair = await generateEncryptionKeyPair(false);
-  const wrappingKey = await deriveSenderWrappingKey(
-    ephemeralKeyPair,
-    targetPublicKey,
-  );
+  const wrappingKey = await deriveSenderWrappingKey(ephemeralKeyPair, {
+    encryptionPublicKey: targetPublicKey,
+  });
 
   const results = await mapInTimeSlices(entries, async (entry) => {
     const contentKey = await unwrapContentKey(entry, ownKeys).catch(() => null);

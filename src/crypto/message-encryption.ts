@@ -79,12 +79,12 @@ async function wrapForRecipients(
 ): Promise<Pick<EncryptedMessage, 'ephemeralPublicKey' | 'wrappedKeys'>> {
   const ephemeralKeyPair = await generateEncryptionKeyPair(false);
 
-  async function wrapForDevice(publicKey: string): Promise<string> {
+  async function wrapForDevice(device: RecipientDevice): Promise<string> {
     try {
-      const key = await deriveSenderWrappingKey(ephemeralKeyPair, publicKey);
+      const key = await deriveSenderWrappingKey(ephemeralKeyPair, device);
       return await wrapContentKey(contentKey, key);
     } catch (error) {
-      if (publicKey === senderKeys.encryptionPublicKey) {
+      if (device.encryptionPublicKey === senderKeys.encryptionPublicKey) {
         throw error;
       }
       // X25519 refuses a low-order public key. Such a device gets random
@@ -95,7 +95,7 @@ async function wrapForRecipients(
 
   const entries = await mapInTimeSlices(recipients, async (recipient) => [
     recipient.id,
-    await wrapForDevice(recipient.encryptionPublicKey),
+    await wrapForDevice(recipient),
   ]);
   return {
     ephemeralPublicKey: ephemeralKeyPair.publicKey,

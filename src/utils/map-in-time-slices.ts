@@ -1,4 +1,4 @@
-const BATCH_SIZE = 16;
+const BATCH_SIZE = 32;
 const TIME_SLICE_MS = 16;
 
 /**

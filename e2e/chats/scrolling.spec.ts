@@ -110,6 +110,14 @@ test('an older page does not move the reader', async ({
   expect(await getSettledPosition(anchor)).toBeCloseTo(expectedPosition, -1);
 });
 
+test('the newest message stays above a growing composer', async ({
+  readChatPage: page,
+}) => {
+  await page.getByRole('textbox').fill('linha\n'.repeat(6));
+
+  await expect(getMessage(page, 'Recado 80.')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('sending scrolls to the own message', async ({
   readChatPage: page,
   t,

@@ -1,3 +1,4 @@
+import { openDirectChat, sendText } from '../../dev/messaging/messaging-client';
 import { fillField, pressButton, submitSignIn } from '../support/auth';
 import { captureScreen } from '../support/capture-screen';
 import { choosePhotos, openActions, openChat } from '../support/chats';
@@ -31,6 +32,24 @@ test('chat list', async ({ seededUsers, openPhone, t }) => {
   await phone.goOffline();
   await page.getByRole('radio', { name: t('chats.filters.unread') }).click();
   await captureScreen(page, 'chats/list-unread-offline');
+});
+
+test('filters without matches', async ({ createUser, openPhone, t }) => {
+  const ana = await createUser('ana');
+  const bruno = await createUser('bruno');
+  await sendText(
+    ana.account,
+    await openDirectChat(ana.account, bruno.account),
+    'Oi',
+  );
+  const { page } = await openPhone(ana);
+
+  for (const filter of ['unread', 'groups']) {
+    await page
+      .getByRole('radio', { name: t(`chats.filters.${filter}`) })
+      .click();
+    await captureScreen(page, `chats/list-${filter}-empty`);
+  }
 });
 
 test('chat list without chats', async ({ createUser, openPhone, t }) => {
@@ -112,6 +131,28 @@ test('new chat without contacts access', async ({
   });
   await expect(page.getByText(t('chats.contacts.deniedTitle'))).toBeVisible();
   await captureScreen(page, 'chats/new-chat-denied');
+});
+
+test('new chat without matching contacts', async ({
+  createUser,
+  openPhone,
+  t,
+}) => {
+  const phone = await openPhone(await createUser('pedro'), {
+    contacts: [{ id: '1', name: 'Pizzaria', phoneNumbers: ['3333-4444'] }],
+    permissions: { contacts: 'granted' },
+  });
+  const { page } = phone;
+  await expect(page.getByText(t('chats.empty.title'))).toBeVisible();
+  await phone.goOffline();
+  await openChat(page, t('chats.newChat'));
+  await expect(page.getByText(t('chats.contacts.errorTitle'))).toBeVisible();
+  await captureScreen(page, 'chats/new-chat-offline');
+
+  await phone.goOnline();
+  await phone.restart();
+  await expect(page.getByText(t('chats.contacts.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'chats/new-chat-no-contacts');
 });
 
 test('privacy', async ({ createUser, openPhone, t }) => {

@@ -62,8 +62,18 @@ test('message actions', async ({ seededUsers, openPhone, t }) => {
   await openMessageActions(page, 'Quinta às 16h');
   await captureScreen(page, 'conversation/actions');
 
+  await pressSheetButton(page, t('conversation.actions.moreReactions'));
+  await captureScreen(page, 'conversation/all-reactions');
+
   await pressSheetButton(page, t('common.edit'));
   await captureScreen(page, 'conversation/edit');
+
+  await fillField(
+    page,
+    t('conversation.composer.message'),
+    'Quinta! '.repeat(502),
+  );
+  await captureScreen(page, 'conversation/too-long');
   await pressButton(page, t('conversation.composer.cancelEdit'));
 
   await openMessageActions(page, 'Quinta às 16h');

@@ -20,6 +20,8 @@ interface TimelineScroll {
   highlightedMessageId: string | null;
   /** Call it when the list has loaded or scrolled. */
   updatePosition: () => void;
+  /** Call it when the list is resized, as it is by a growing composer. */
+  keepLatestVisible: () => void;
   scrollToLatest: () => void;
   /** Scrolls to the message and highlights it, as soon as `rows` contains it. */
   scrollToMessage: (messageId: string) => void;
@@ -64,6 +66,12 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
     }
   }, []);
 
+  function keepLatestVisible(): void {
+    if (isAtLatest && !target) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   const scrollToLatest = useCallback(() => {
     setTarget(null);
     listRef.current?.scrollToEnd({ animated: true });
@@ -79,6 +87,7 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
     isAtLatest,
     highlightedMessageId: target?.messageId ?? null,
     updatePosition,
+    keepLatestVisible,
     scrollToLatest,
     scrollToMessage,
   };

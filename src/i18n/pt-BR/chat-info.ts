@@ -45,7 +45,7 @@ export const chatInfo: Catalog['chatInfo'] = {
     noRecipients: 'Ninguém mais nesta conversa pode ler esta mensagem.',
   },
   safetyNumber: {
-    title: 'Número de segurança',
+    title: 'Nº de segurança',
     description:
       'Compare estes números com os que {{name}} vê, pessoalmente ou em uma chamada. Se forem iguais, ninguém mais pode ler suas mensagens.',
     changes: 'O número muda quando um de vocês adiciona ou remove um aparelho.',

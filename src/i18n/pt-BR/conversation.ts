@@ -17,7 +17,7 @@ export const conversation: Catalog['conversation'] = {
   encryptionNotice:
     'As mensagens têm criptografia de ponta a ponta. Nem o Ciranda pode ler.',
   missingHistory:
-    'As mensagens anteriores foram criptografadas antes de este aparelho ser adicionado, por isso ele não pode lê-las.',
+    'Este aparelho não pode ler as mensagens enviadas antes de ele ser adicionado.',
   newDevice: '{{name}} adicionou um aparelho. O número de segurança mudou.',
   newOwnDevice: 'Um novo aparelho foi adicionado à sua conta.',
   verify: 'Conferir',

@@ -3,8 +3,8 @@ import type { Catalog } from '@/i18n/en';
 export const privacy: Catalog['privacy'] = {
   title: 'Privacidade',
   lastSeen: {
-    title: 'Quem vê meu visto por último',
-    description: 'Também define quem vê quando você está online.',
+    title: 'Quem vê quando estive online',
+    description: 'Vale para o “visto por último” e para o status online.',
   },
   phone: {
     title: 'Quem pode me encontrar pelo telefone',

@@ -94,7 +94,11 @@ export function MessageList({
   }
 
   return (
-    <View role="list" style={styles.container}>
+    <View
+      role="list"
+      onLayout={scroll.keepLatestVisible}
+      style={styles.container}
+    >
       <FlashList
         ref={listRef}
         data={rows}

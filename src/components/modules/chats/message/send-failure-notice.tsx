@@ -34,10 +34,11 @@ export function SendFailureNotice({ failure, onRetry }: Props): ReactElement {
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: spacing.sm,
-    paddingTop: 2,
+    gap: 6,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.md,
   },
   text: { flexShrink: 1 },

@@ -75,12 +75,15 @@ export function PeopleList({
       ListFooterComponent={
         <>
           <NextPageButton query={friendsQuery} />
-          <QueryState<unknown>
-            query={isSearching ? searchQuery : friendsQuery}
-            skeleton={<ListSkeleton rowCount={3} />}
-          >
-            {() => null}
-          </QueryState>
+          {/* Both requests usually fail together, and one notice is enough. */}
+          {(isSearching || !contacts.contactsQuery.isError) && (
+            <QueryState<unknown>
+              query={isSearching ? searchQuery : friendsQuery}
+              skeleton={<ListSkeleton rowCount={3} />}
+            >
+              {() => null}
+            </QueryState>
+          )}
         </>
       }
       maintainVisibleContentPosition={{ disabled: true }}

@@ -4,7 +4,7 @@ import { showErrorToast } from '@/components/ui/toast';
 import { useAccount } from '@/hooks/app/use-account';
 import type { Moment } from '@/services/moments/types';
 
-export interface MomentLike {
+interface MomentLike {
   isLiked: boolean;
   likeCount: number;
   setLiked(isLiked: boolean): void;

@@ -26,6 +26,7 @@ export function useMoment(momentId: string): CacheQuery<Moment | null> {
   const moment = useCachedMoment(momentId);
   useRetainedMoments([momentId]);
 
+  // The cache holds the result. The query only tracks the request.
   const { isSuccess, error, isFetching, refetch } = useQuery({
     queryKey: ['moment-load', momentId],
     queryFn: () => sync.loadMoment(momentId).then(() => null),

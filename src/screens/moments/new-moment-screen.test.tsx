@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUserSummary } from '@test/builders/accounts';
 import { errorResponse } from '@test/fake-api';
@@ -27,8 +27,9 @@ async function renderComposer(files, settings = {}) {
 }
 
 async function pressShare() {
-  await screen.findByRole('button', { name: 'Share', disabled: false });
-  await pressButton('Share');
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Share', disabled: false }),
+  );
 }
 
 it('shares with the last audience and its except list', async () => {

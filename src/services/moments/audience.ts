@@ -4,7 +4,7 @@ import type { Schemas } from '@/services/api/types';
 
 import type { AudienceSelection, Moment } from './types';
 
-export function isSameSelection(
+function isSameSelection(
   first: AudienceSelection,
   second: AudienceSelection,
 ): boolean {

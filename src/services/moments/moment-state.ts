@@ -26,7 +26,7 @@ export interface MomentState {
 
 export const EMPTY_MOMENT_STATE: MomentState = { entries: {}, feed: null };
 
-export function isCreatedSince(moment: Moment, since: string): boolean {
+function isCreatedSince(moment: Moment, since: string): boolean {
   return Date.parse(moment.createdAt) >= Date.parse(since);
 }
 

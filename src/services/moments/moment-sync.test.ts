@@ -24,7 +24,7 @@ async function openFeed(moments, pageCount = 1) {
   const app = createTestServices();
   const server = serveMoments(app.api, moments);
   const account = await app.signIn();
-  for (const _ of range(pageCount)) {
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     await account.moments.sync.loadNextFeedPage();
   }
 

@@ -20,6 +20,8 @@ interface Props {
   momentIds: string[];
   /** Null selects no option. */
   initialSelection: AudienceSelection | null;
+  /** When it changes, the form starts again from `initialSelection`. */
+  revision?: string;
   isSaving?: boolean;
   error?: Error | null;
   onSubmit(selection: AudienceSelection): void;
@@ -30,6 +32,7 @@ interface Props {
 export function AudienceSheet({
   momentIds,
   initialSelection,
+  revision,
   isSaving,
   error,
   onSubmit,
@@ -41,6 +44,13 @@ export function AudienceSheet({
     initialSelection?.exceptUserIds ?? [],
   );
   const [editedList, setEditedList] = useState<'close' | 'except' | null>(null);
+
+  const [shownRevision, setShownRevision] = useState(revision);
+  if (revision !== shownRevision) {
+    setShownRevision(revision);
+    setAudience(initialSelection?.audience);
+    setExceptUserIds(initialSelection?.exceptUserIds ?? []);
+  }
 
   const selection = audience
     ? { audience, exceptUserIds: audience === 'except' ? exceptUserIds : [] }

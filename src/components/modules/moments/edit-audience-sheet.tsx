@@ -33,8 +33,7 @@ export function EditAudienceSheet({
 
   return (
     <AudienceSheet
-      // After a version conflict the form starts again from the newer audience.
-      key={editedMoments.map(({ sharing }) => sharing?.version).join()}
+      revision={editedMoments.map(({ sharing }) => sharing?.version).join()}
       momentIds={editedMoments.map(({ id }) => id)}
       initialSelection={getCommonSelection(editedMoments)}
       isSaving={mutation.isPending}

@@ -47,6 +47,9 @@ test('feed and audience', async ({ seededUsers, openPhone, t }) => {
   await captureScreen(page, 'moments/feed-new-moments');
   await phone.goOffline();
   await scrollFeed(page, 0);
+  await expect(
+    page.getByRole('button', { name: t('moments.feed.newMoments') }),
+  ).toBeHidden();
   await captureScreen(page, 'moments/feed-offline');
 });
 

@@ -82,6 +82,7 @@ export const moments = {
     uploading: 'Uploading {{label}}',
     uploaded: 'Uploaded',
     removeItem: 'Remove {{label}}',
+    retry: 'Retry',
     retryItem: 'Retry {{label}}',
     preview: 'Preview',
     moveEarlier: 'Move earlier',

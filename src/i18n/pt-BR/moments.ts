@@ -27,23 +27,23 @@ export const moments: Catalog['moments'] = {
     seeLikes: 'Ver quem curtiu',
     changeAudience: 'Alterar público',
     viewProfile: 'Ver perfil',
-    delete: 'Excluir Momento',
+    delete: 'Apagar Momento',
   },
   deletion: {
-    title_one: 'Excluir este Momento?',
-    title_other: 'Excluir {{count}} Momentos?',
+    title_one: 'Apagar este Momento?',
+    title_other: 'Apagar {{count}} Momentos?',
     description_one:
       'Ele some de todos os feeds na hora, com as curtidas e os comentários. Não dá para desfazer.',
     description_other:
       'Eles somem de todos os feeds na hora, com as curtidas e os comentários. Não dá para desfazer.',
-    done_one: 'Momento excluído',
-    done_other: '{{count}} Momentos excluídos',
+    done_one: 'Momento apagado',
+    done_other: '{{count}} Momentos apagados',
   },
   detail: {
     title: 'Momento',
     unavailableTitle: 'Este Momento não está disponível',
     unavailableDescription:
-      'Ele foi excluído ou não foi compartilhado com você.',
+      'Ele foi apagado ou não foi compartilhado com você.',
     backToFeed: 'Voltar aos Momentos',
   },
   comments: {
@@ -53,8 +53,8 @@ export const moments: Catalog['moments'] = {
     placeholder: 'Escreva um comentário',
     send: 'Enviar comentário',
     sending: 'Enviando…',
-    deleteLabel: 'Excluir o comentário de {{name}}',
-    deleteTitle: 'Excluir este comentário?',
+    deleteLabel: 'Apagar o comentário de {{name}}',
+    deleteTitle: 'Apagar este comentário?',
     deleteDescription: 'Ele some para todo mundo, e ninguém é avisado.',
   },
   likes: {
@@ -84,6 +84,7 @@ export const moments: Catalog['moments'] = {
     uploading: 'Enviando {{label}}',
     uploaded: 'Enviado',
     removeItem: 'Remover {{label}}',
+    retry: 'Reenviar',
     retryItem: 'Reenviar {{label}}',
     preview: 'Visualizar',
     moveEarlier: 'Mover para antes',

@@ -24,11 +24,6 @@ export function MomentsScreen(): ReactElement {
     <>
       <LargeHeader title={t('tabs.moments')}>
         <IconButton
-          icon="grid-outline"
-          label={t('moments.mine.title')}
-          onPress={() => navigation.navigate('MyMoments')}
-        />
-        <IconButton
           icon="notifications-outline"
           label={t('moments.activity.title')}
           badgeCount={unreadCount}

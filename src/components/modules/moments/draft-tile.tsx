@@ -57,7 +57,7 @@ export function DraftTile({
       >
         <MediaTile item={toStagedMediaItem(item.media)} style={styles.media} />
         {item.hasFailed && (
-          <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <View style={[StyleSheet.absoluteFill, styles.scrim, styles.retry]}>
             <Icon name="refresh" size={26} color="onPrimary" />
             <Text
               variant="caption"
@@ -65,7 +65,7 @@ export function DraftTile({
               color="onPrimary"
               align="center"
             >
-              {t('common.retry')}
+              {t('moments.composer.retry')}
             </Text>
           </View>
         )}
@@ -77,7 +77,7 @@ export function DraftTile({
               progress={uploadProgress}
               label={t('moments.composer.uploading', { label })}
               color="onPrimary"
-              trackColor="onPrimarySurface"
+              trackColor="textSecondary"
             />
           </View>
         </View>
@@ -123,6 +123,8 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.sm,
     backgroundColor: colors.scrim,
   },
+  // Clears the remove button on a small tile.
+  retry: { paddingTop: spacing.xxl },
   progress: { width: '80%' },
   // The padding keeps the button's hit slop inside its parent, which Android requires.
   corner: { position: 'absolute', top: 0, right: 0, padding: spacing.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,8 @@ import {
 import { UserAvatar } from './user-avatar';
 
 const AVATAR_SIZE = 40;
+/** Below this width the audience's name would truncate the owner's. */
+const MIN_FULL_LABEL_WIDTH = 315;
 
 interface Props {
   moment: Moment;
@@ -30,12 +32,14 @@ export function MomentHeader({ moment, onEditAudience }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { owner, sharing } = moment;
+  const [isNarrow, setIsNarrow] = useState(false);
 
   function renderAudience({
     audience,
     viewerCount,
   }: Schemas['MomentSharing']): ReactElement {
     const name = getAudienceName(audience);
+    const countLabel = isNarrow ? `${viewerCount}` : `${name} · ${viewerCount}`;
 
     return (
       <View style={styles.audience}>
@@ -43,7 +47,7 @@ export function MomentHeader({ moment, onEditAudience }: Props): ReactElement {
           tinted
           icon={AUDIENCE_ICONS[audience]}
           trailingIcon="chevron-down"
-          label={audience === 'only_me' ? name : `${name} · ${viewerCount}`}
+          label={audience === 'only_me' ? name : countLabel}
           accessibilityLabel={t('moments.card.audience', {
             summary: appendViewerCount(name, audience, viewerCount),
           })}
@@ -54,7 +58,12 @@ export function MomentHeader({ moment, onEditAudience }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.header}>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setIsNarrow(nativeEvent.layout.width < MIN_FULL_LABEL_WIDTH)
+      }
+      style={styles.header}
+    >
       <Pressable
         aria-label={t('moments.card.openProfile', { name: owner.displayName })}
         onPress={() => navigation.navigate('UserProfile', { userId: owner.id })}

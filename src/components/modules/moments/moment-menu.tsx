@@ -27,6 +27,11 @@ export function MomentMenu({ moment, onSelect, onClose }: Props): ReactElement {
       onPress: () => onSelect('audience'),
     },
     {
+      label: t('moments.mine.title'),
+      icon: 'grid-outline',
+      onPress: () => navigation.navigate('MyMoments'),
+    },
+    {
       label: t('moments.menu.delete'),
       icon: 'trash-outline',
       destructive: true,

@@ -24,10 +24,14 @@ async function waitForStableFrame(page: Page): Promise<void> {
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const suffix = test.info().project.name.replace('screenshots', '');
 
+  // A pointer that rests on the last control would show its hover state.
+  await page.mouse.move(-1, -1);
+
   for (const colorScheme of ['light', 'dark'] as const) {
     const fileName = `${name}-${colorScheme}${suffix}.png`;
 
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await waitForStableFrame(page);
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', fileName),

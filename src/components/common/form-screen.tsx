@@ -28,6 +28,8 @@ interface Props {
   submitDisabled?: boolean;
   /** A failure that belongs to no single field. */
   error?: string;
+  /** Shown above the primary action. */
+  notice?: ReactNode;
   secondaryAction?: ReactNode;
 }
 
@@ -42,6 +44,7 @@ export function FormScreen({
   submitting,
   submitDisabled,
   error,
+  notice,
   secondaryAction,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -77,6 +80,7 @@ export function FormScreen({
           style={[styles.column, styles.footer]}
         >
           {error !== undefined && <Banner tone="danger" message={error} />}
+          {notice}
           <Button
             label={submitLabel}
             loading={submitting}

@@ -16,6 +16,7 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   error?: string;
   hint?: string;
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export function TextField({
   label,
   error,
   hint,
+  leading,
   trailing,
   secureTextEntry = false,
   onFocus,
@@ -47,6 +49,7 @@ export function TextField({
           Boolean(error) && styles.invalid,
         ]}
       >
+        {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           aria-label={label}
           {...inputProps}
@@ -104,5 +107,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.md,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
+  leading: { marginLeft: spacing.lg - BORDER_WIDTH, marginRight: -spacing.sm },
   trailing: { paddingRight: spacing.md },
 }));

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { amount } from './amount';
 import { auth } from './auth';
 import { chatInfo } from './chat-info';
 import { chats } from './chats';
@@ -16,6 +17,7 @@ import { tabs } from './tabs';
 
 export const en = {
   account,
+  amount,
   auth,
   chatInfo,
   chats,

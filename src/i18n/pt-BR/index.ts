@@ -1,6 +1,7 @@
 import type { Catalog } from '@/i18n/en';
 
 import { account } from './account';
+import { amount } from './amount';
 import { auth } from './auth';
 import { chatInfo } from './chat-info';
 import { chats } from './chats';
@@ -18,6 +19,7 @@ import { tabs } from './tabs';
 
 export const ptBR: Catalog = {
   account,
+  amount,
   auth,
   chatInfo,
   chats,

@@ -5,8 +5,7 @@ import { App } from '@/app';
 import { createStyles } from '@/hooks/use-theme';
 import { PhoneShell } from '@/navigation/phone-shell';
 
-import { getDevApiUrl } from './api-url';
-import { API_URL_KEY, HIDE_DEV_BAR_KEY } from './presets';
+import { HIDE_DEV_BAR_KEY } from './presets';
 import { createBrowserPhonePlatform } from './stand-ins/browser-phone-platform';
 import { DevBar } from './tools/dev-bar';
 import { PresetSessionLoader } from './tools/preset-session-loader';
@@ -14,11 +13,9 @@ import { PresetSessionLoader } from './tools/preset-session-loader';
 const MAX_PHONE_WIDTH = 430;
 
 /** The phone app in a browser tab, with stand-ins for what a browser lacks. */
-export function BrowserPhone(): ReactElement {
+export function BrowserPhone({ apiUrl }: { apiUrl: string }): ReactElement {
   const styles = useStyles();
   const [platform] = useState(createBrowserPhonePlatform);
-  const apiUrl =
-    localStorage.getItem(API_URL_KEY) ?? getDevApiUrl(location.hostname);
   const hasDevBar = localStorage.getItem(HIDE_DEV_BAR_KEY) === null;
 
   const shell = (

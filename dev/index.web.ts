@@ -1,5 +1,14 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 
+import { DesktopApp } from '@/desktop-app';
+
+import { getDevApiUrl } from './api-url';
 import { BrowserPhone } from './browser-phone';
+import { API_URL_KEY } from './presets';
 
-registerRootComponent(BrowserPhone);
+const apiUrl =
+  localStorage.getItem(API_URL_KEY) ?? getDevApiUrl(location.hostname);
+const Root = location.pathname.startsWith('/phone') ? BrowserPhone : DesktopApp;
+
+registerRootComponent(() => createElement(Root, { apiUrl }));

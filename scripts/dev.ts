@@ -30,6 +30,7 @@ function printInstructions(): void {
   console.log(`
 Ciranda is running. Ctrl-C stops it.
 
+  Desktop                  http://localhost:${APP_PORT}
   Phone app in a browser   http://localhost:${APP_PORT}/phone
   SMS and email inbox      http://localhost:${API_PORT}/dev/inbox
 

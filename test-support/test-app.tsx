@@ -2,10 +2,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
+import { DesktopShell } from '@/navigation/desktop/desktop-shell';
 import { NavigationRoot } from '@/navigation/navigation-root';
 import { PhoneShell } from '@/navigation/phone-shell';
 import { AppServicesProvider } from '@/providers/app-services-provider';
 
+import {
+  createMemoryDesktopWindow,
+  type MemoryDesktopWindow,
+} from '../dev/stand-ins/memory-desktop-window';
 import {
   createTestServices,
   type TestOptions,
@@ -15,6 +20,8 @@ import {
 export interface TestApp extends TestServices {
   /** Mounts the phone shell, opened at a deep-link `path` such as `chats/1`. */
   render(path?: string): Promise<void>;
+  /** Mounts the desktop shell at a `path` below `/app/`, and returns its window. */
+  renderDesktop(path?: string): Promise<MemoryDesktopWindow>;
   /** Mounts `element` as the only screen, inside all providers. */
   renderComponent(element: ReactElement): Promise<void>;
 }
@@ -39,6 +46,13 @@ export function createTestApp(options?: TestOptions): TestApp {
     render(path) {
       platform.links.initialUrl = path ? `ciranda://${path}` : null;
       return renderShell(<PhoneShell />);
+    },
+    async renderDesktop(path) {
+      const desktopWindow = createMemoryDesktopWindow();
+      platform.links.initialUrl = path ? `ciranda://app/${path}` : null;
+      await renderShell(<DesktopShell desktopWindow={desktopWindow} />);
+
+      return desktopWindow;
     },
     renderComponent: (element) =>
       renderShell(

@@ -1,12 +1,27 @@
-import { test as base, type BrowserContext, expect } from '@playwright/test';
+import path from 'node:path';
+
+import {
+  test as base,
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+} from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
 import { en } from '@/i18n/en';
 import { ptBR } from '@/i18n/pt-BR';
 
+import { API_URL_KEY } from '../../dev/presets';
 import { seedAll, type SeededUsers } from '../../dev/seed/seed-all';
 import { createTestUser, type TestUser } from '../../dev/seed/test-user';
 import type { TestLoginId } from '../../dev/test-logins/test-logins';
+import { ROOT_DIRECTORY } from '../../scripts/support/environment';
+import {
+  createDesktop,
+  type Desktop,
+  type DesktopOptions,
+  linkDesktop,
+} from './desktop';
 import { createPhone, createPhonePresets } from './phone';
 import type { Phone, PhoneOptions } from './phone';
 import { startTestServer, type TestServer } from './test-server';
@@ -18,6 +33,15 @@ interface TestFixtures {
   seededUsers: SeededUsers;
   /** Opens the phone app as the user's device, or as a fresh install for `null`. */
   openPhone: (user: TestUser | null, options?: PhoneOptions) => Promise<Phone>;
+  /** `production` has the server serve the output of `npm run build:web`. */
+  desktopBuild: 'dev' | 'production';
+  /** Opens a new desktop linked to the user's account, or the link screen for `null`. */
+  openDesktop: (
+    user: TestUser | null,
+    options?: DesktopOptions,
+  ) => Promise<Desktop>;
+  /** Creates browser contexts, and fails the test if a page of one throws. */
+  createContext: (options: BrowserContextOptions) => Promise<BrowserContext>;
   /** The app's text in the project's language. */
   t: TFunction;
 }
@@ -32,8 +56,15 @@ export const test = base.extend<TestFixtures, { webUrl: string }>({
     { scope: 'worker' },
   ],
 
-  server: async ({}, use, testInfo) => {
-    const server = await startTestServer(testInfo.outputDir);
+  desktopBuild: ['dev', { option: true }],
+
+  server: async ({ desktopBuild }, use, testInfo) => {
+    const server = await startTestServer(
+      testInfo.outputDir,
+      desktopBuild === 'production'
+        ? { WEB_DIRECTORY: path.join(ROOT_DIRECTORY, 'dist/web') }
+        : {},
+    );
     await use(server);
     await server.stop();
   },
@@ -55,15 +86,29 @@ export const test = base.extend<TestFixtures, { webUrl: string }>({
     await use(await seedAll(server.apiUrl));
   },
 
-  openPhone: async ({ browser, server, webUrl }, use) => {
+  // Depends on `server` so that the pages close before it stops.
+  createContext: async ({ browser, server: _server }, use) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
+    await use(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(webError.error()));
+
+      return context;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+
+  openPhone: async ({ createContext, server, webUrl }, use) => {
     await use(async (user, options = {}) => {
       await user?.disconnect();
 
       const localStorage = createPhonePresets(server.apiUrl, user, options);
-      const context = await browser.newContext({
+      const context = await createContext({
         // A page that was served while offline has no loopback address of its own.
         permissions: ['local-network-access'],
         storageState: {
@@ -71,17 +116,36 @@ export const test = base.extend<TestFixtures, { webUrl: string }>({
           origins: [{ origin: webUrl, localStorage }],
         },
       });
-      contexts.push(context);
-      context.on('weberror', (webError) => pageErrors.push(webError.error()));
 
       const phone = await createPhone(context, webUrl);
       await phone.openPath(options.path ?? '');
 
       return phone;
     });
+  },
 
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  openDesktop: async ({ createContext, desktopBuild, server, webUrl }, use) => {
+    await use(async (user, options = {}) => {
+      const { width = 1280, permissions } = options;
+      const localStorage = [{ name: API_URL_KEY, value: server.apiUrl }];
+      const context = await createContext({
+        hasTouch: false,
+        viewport: { width, height: Math.max(600, Math.round(width * 0.6)) },
+        permissions,
+        storageState: {
+          cookies: [],
+          origins: [{ origin: webUrl, localStorage }],
+        },
+      });
+
+      const origin = desktopBuild === 'production' ? server.apiUrl : webUrl;
+      const desktop = await createDesktop(context, origin);
+      await (user
+        ? linkDesktop(desktop, user, options)
+        : desktop.page.goto(origin));
+
+      return desktop;
+    });
   },
 
   t: async ({ locale }, use) => {

@@ -10,6 +10,7 @@ import type { TestUser } from '../../dev/seed/test-user';
 import { pressButton } from './auth';
 import { choosePhotos } from './chats';
 import { test as base } from './fixtures';
+import { listStoredKeys } from './indexed-db';
 
 /** Adds Ana and her friend Bruno. */
 export const test = base.extend<{ ana: TestUser; bruno: TestUser }>({
@@ -68,26 +69,8 @@ export async function scrollFeed(page: Page, offset: number): Promise<void> {
 }
 
 /** Returns the names of the Moments' files in the browser's media cache. */
-export function listCachedFiles(page: Page): Promise<string[]> {
-  return page.evaluate(async () => {
-    function waitForResult<Result>(
-      request: IDBRequest<Result>,
-    ): Promise<Result> {
-      return new Promise((resolve) => {
-        request.onsuccess = () => resolve(request.result);
-      });
-    }
+export async function listCachedFiles(page: Page): Promise<string[]> {
+  const keys = await listStoredKeys(page);
 
-    const names: string[] = [];
-    for (const { name = '' } of await indexedDB.databases()) {
-      const database = await waitForResult(indexedDB.open(name));
-      for (const storeName of Array.from(database.objectStoreNames)) {
-        const store = database.transaction(storeName).objectStore(storeName);
-        names.push(...(await waitForResult(store.getAllKeys())).map(String));
-      }
-      database.close();
-    }
-
-    return names.filter((name) => name.startsWith('moment-'));
-  });
+  return keys.filter((key) => key.startsWith('moment-'));
 }

@@ -21,6 +21,7 @@ export interface TestServer {
 /** The server's log and media files go to `outputDirectory`. */
 export async function startTestServer(
   outputDirectory: string,
+  settings: Record<string, string> = {},
 ): Promise<TestServer> {
   const mediaDirectory = path.join(outputDirectory, 'media');
   mkdirSync(mediaDirectory, { recursive: true });
@@ -33,6 +34,7 @@ export async function startTestServer(
       DATABASE_URL: database.url,
       HOST: '127.0.0.1',
       MEDIA_STORE: mediaDirectory,
+      ...settings,
     },
     stdio: ['ignore', logFile, logFile],
   });

@@ -13,8 +13,8 @@ interface NavigationRootProps {
   children: ReactNode;
 }
 
-// Without a formatter, a browser tab would show the route's name.
-const DOCUMENT_TITLE = { formatter: () => 'Ciranda' };
+// A browser tab would otherwise show the route's name.
+const DOCUMENT_TITLE = { enabled: false };
 
 /** The root of every shell. `UiProvider` is inside the container so that sheets can navigate. */
 export function NavigationRoot({

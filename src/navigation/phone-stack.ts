@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useSessionState } from '@/hooks/app/use-session-state';
+import { useIsSignedIn, useIsSignedOut } from '@/hooks/app/use-session-state';
 
 import { accountScreens } from './areas/account';
 import { authScreens, passwordResetScreens } from './areas/auth';
@@ -9,14 +9,6 @@ import { devicesScreens } from './areas/devices';
 import { friendsScreens } from './areas/friends';
 import { momentsScreens } from './areas/moments';
 import { PhoneTabs, tabPaths } from './phone-tabs';
-
-function useIsSignedIn(): boolean {
-  return useSessionState().status === 'signed_in';
-}
-
-function useIsSignedOut(): boolean {
-  return !useIsSignedIn();
-}
 
 /** A change of session replaces the whole stack with the first screen of the other group. */
 export const phoneStack = createNativeStackNavigator({

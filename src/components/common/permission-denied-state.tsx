@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { radii, spacing } from '@/config/theme';
+import { useDesktopWindow } from '@/hooks/desktop/use-desktop-window';
 import { createStyles } from '@/hooks/use-theme';
 
+import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 
 interface Props {
@@ -27,6 +29,8 @@ export function PermissionDeniedState({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A page cannot open the browser's site settings.
+  const isDesktop = useDesktopWindow() !== null;
 
   return (
     <View style={styles.container}>
@@ -42,7 +46,14 @@ export function PermissionDeniedState({
         }
       />
       <View style={styles.actions}>
-        <Button label={t('common.openSettings')} onPress={onOpenSettings} />
+        {isDesktop ? (
+          <Banner
+            tone="primary"
+            message={t('desktop.permissionInstructions')}
+          />
+        ) : (
+          <Button label={t('common.openSettings')} onPress={onOpenSettings} />
+        )}
         {onDismiss && (
           <Button
             variant="text"

@@ -7,10 +7,12 @@ import { createStyles } from '@/hooks/use-theme';
 
 import { TabItem } from './tab-item';
 
-const iconsByRouteName: Record<
-  string,
-  { icon: IconName; selectedIcon: IconName }
-> = {
+interface TabIcons {
+  icon: IconName;
+  selectedIcon: IconName;
+}
+
+const iconsByRouteName: Record<string, TabIcons> = {
   Chats: { icon: 'chatbubbles-outline', selectedIcon: 'chatbubbles' },
   Calls: { icon: 'videocam-outline', selectedIcon: 'videocam' },
   Moments: { icon: 'aperture-outline', selectedIcon: 'aperture' },
@@ -18,6 +20,15 @@ const iconsByRouteName: Record<
   Wallet: { icon: 'wallet-outline', selectedIcon: 'wallet' },
   Me: { icon: 'person-circle-outline', selectedIcon: 'person-circle' },
 };
+
+export function getTabIcons(routeName: string): TabIcons {
+  const icons = iconsByRouteName[routeName];
+  if (!icons) {
+    throw new Error(`iconsByRouteName has no entry for ${routeName}`);
+  }
+
+  return icons;
+}
 
 export function TabBar({
   state,
@@ -44,16 +55,11 @@ export function TabBar({
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
-        const icons = iconsByRouteName[route.name];
-
-        if (!icons) {
-          throw new Error(`iconsByRouteName has no entry for ${route.name}`);
-        }
 
         return (
           <View key={route.key} style={styles.slot}>
             <TabItem
-              {...icons}
+              {...getTabIcons(route.name)}
               label={options?.title ?? route.name}
               selected={index === state.index}
               badgeCount={Number(options?.tabBarBadge ?? 0)}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -7,7 +7,7 @@ import { createStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { TextInput } from './text-input';
+import { TextInput, type TextInputHandle } from './text-input';
 
 interface Props {
   value: string;
@@ -17,6 +17,7 @@ interface Props {
   autoFocus?: boolean;
   maxLength?: number;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInputHandle>;
 }
 
 export function SearchField({

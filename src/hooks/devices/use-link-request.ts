@@ -16,6 +16,7 @@ export interface LinkRequestState {
   code: string | undefined;
   isScanned: boolean;
   error: Error | null;
+  /** Replaces the code with a new one. */
   retry: () => void;
 }
 
@@ -53,6 +54,6 @@ export function useLinkRequest(): LinkRequestState {
     code: request?.code,
     isScanned: statusQuery.data === 'scanned',
     error: requestQuery.error ?? statusQuery.error,
-    retry: () => void (request ? statusQuery : requestQuery).refetch(),
+    retry: () => void requestQuery.refetch(),
   };
 }

@@ -9,7 +9,7 @@ import { useAppServices } from '@/hooks/app/use-app-services';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
-  const { session } = useAppServices();
+  const { platform, session } = useAppServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useMutation({
     mutationFn: () => session.signOut(),
@@ -28,7 +28,11 @@ export function SignOutRow(): ReactElement {
         destructive
         visible={isConfirming}
         title={t('account.signOutTitle')}
-        description={t('account.signOutDescription')}
+        description={t(
+          platform.device.type === 'desktop'
+            ? 'desktop.signOutDescription'
+            : 'account.signOutDescription',
+        )}
         confirmLabel={t('account.signOut')}
         loading={signOut.isPending}
         onConfirm={() => signOut.mutate()}

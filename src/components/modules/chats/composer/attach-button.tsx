@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaSourceSheet } from '@/components/modules/media/media-source-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { showToast } from '@/components/ui/toast';
+import { useFileDrop } from '@/hooks/desktop/use-file-drop';
 import type { PickedMedia } from '@/platform/media';
 import { MAX_ATTACHMENT_COUNT } from '@/services/messaging/limits';
 
@@ -22,18 +24,28 @@ export function AttachButton({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const remainingCount = MAX_ATTACHMENT_COUNT - attachmentCount;
 
+  function showLimit(): void {
+    const count = MAX_ATTACHMENT_COUNT;
+
+    showToast(t('conversation.composer.attachmentLimit', { count }), 'neutral');
+  }
+
   function openSheet(): void {
     if (remainingCount > 0) {
       setIsSheetVisible(true);
     } else {
-      const count = MAX_ATTACHMENT_COUNT;
-
-      showToast(
-        t('conversation.composer.attachmentLimit', { count }),
-        'neutral',
-      );
+      showLimit();
     }
   }
+
+  function addDroppedItems(items: PickedMedia[]): void {
+    if (items.length > remainingCount) {
+      showLimit();
+    }
+    onPick(items.slice(0, remainingCount));
+  }
+
+  useFileDrop(addDroppedItems, useIsFocused() && !disabled);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { spacing } from '@/config/theme';
+import { useShortcut } from '@/hooks/desktop/use-shortcut';
 import type { ChatMessage } from '@/services/messaging/view-models';
 
 import { getDisplayName } from '../message-summary';
@@ -29,6 +31,8 @@ export function ComposerContextBar({
     : t('conversation.composer.replyingTo', {
         name: getDisplayName(message.sender),
       });
+
+  useShortcut('close', onCancel, useIsFocused());
 
   return (
     <View style={styles.bar}>

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { TextInput, type TextInputHandle } from '@/components/ui/text-input';
 import { sizes, spacing } from '@/config/theme';
 import { useComposer } from '@/hooks/chats/use-composer';
+import { useEnterToSend } from '@/hooks/desktop/use-enter-to-send';
 import { createStyles } from '@/hooks/use-theme';
 import type { ChatMessage } from '@/services/messaging/view-models';
 
@@ -43,6 +44,8 @@ export function Composer({ conversationId, onSent, ref }: Props): ReactElement {
   const { replyTarget, editTarget, excessLength } = composer;
   const { attachments, addItems, discardItem } = composer.pendingAttachments;
   const hasAttachments = attachments.length > 0 && !editTarget;
+
+  const desktopInputProps = useEnterToSend(composer.submit);
 
   useImperativeHandle(ref, () => ({
     startReply(message) {
@@ -90,6 +93,7 @@ export function Composer({ conversationId, onSent, ref }: Props): ReactElement {
         <View style={styles.field}>
           <TextInput
             ref={inputRef}
+            {...desktopInputProps}
             multiline
             aria-label={t('conversation.composer.message')}
             placeholder={t(

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDayLabel } from '@/i18n/format-date';
 import type { TimelineRow } from '@/services/messaging/view-models';
@@ -8,6 +7,7 @@ import type { MessageHandlers } from '../message/message-handlers';
 import { MessageRow } from '../message/message-row';
 import { SystemEntryText } from '../system-entry-text';
 import { DeviceChangeNotice } from './device-change-notice';
+import { MissingHistoryNotice } from './missing-history-notice';
 import { TimelineNotice } from './timeline-notice';
 import { UnreadDivider } from './unread-divider';
 
@@ -34,19 +34,13 @@ export const TimelineItem = memo(function TimelineItem({
   row,
   ...messageProps
 }: Props): ReactElement {
-  const { t } = useTranslation();
-
   switch (row.type) {
     case 'day':
       return <TimelineNotice>{formatDayLabel(row.date)}</TimelineNotice>;
     case 'unread-divider':
       return <UnreadDivider count={row.unreadCount} />;
     case 'missing-history':
-      return (
-        <TimelineNotice icon="time-outline">
-          {t('conversation.missingHistory')}
-        </TimelineNotice>
-      );
+      return <MissingHistoryNotice />;
     case 'new-device':
       return <DeviceChangeNotice row={row} />;
     case 'message': {

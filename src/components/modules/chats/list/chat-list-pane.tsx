@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +9,10 @@ import { OfflineBanner } from '@/components/common/offline-banner';
 import { NewDeviceNotice } from '@/components/modules/account/new-device-notice';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
+import type { TextInputHandle } from '@/components/ui/text-input';
 import { sizes, spacing } from '@/config/theme';
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
+import { useChatShortcuts } from '@/hooks/desktop/use-chat-shortcuts';
 import { useChatList } from '@/hooks/messaging/use-chat-list';
 import type { ChatFilter } from '@/services/messaging/view-models';
 
@@ -32,6 +34,7 @@ export function ChatListPane({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const searchRef = useRef<TextInputHandle>(null);
   const [filter, setFilter] = useState<ChatFilter>('all');
   const [searchText, setSearchText] = useState('');
   const { chats, status, error, refresh } = useChatList(filter);
@@ -39,6 +42,15 @@ export function ChatListPane({
   const query = searchText.trim();
   const hasControls =
     status === 'loading' || chats.length > 0 || filter !== 'all';
+
+  useChatShortcuts({
+    chats,
+    selectedConversationId,
+    hasSearchText: searchText !== '',
+    openChat: onOpenChat,
+    focusSearch: () => searchRef.current?.focus(),
+    clearSearch: () => setSearchText(''),
+  });
 
   function renderContent(): ReactElement {
     if (query !== '') {
@@ -98,6 +110,7 @@ export function ChatListPane({
       <NewDeviceNotice />
       {(hasControls || query !== '') && (
         <SearchField
+          ref={searchRef}
           value={searchText}
           onChangeText={setSearchText}
           style={styles.search}

@@ -1,10 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import {
+  HOVER_ACTION_SIZE,
+  HoverActions,
+} from '@/components/common/hover-actions';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { spacing } from '@/config/theme';
 import { useTypingLabel } from '@/hooks/chats/use-typing-label';
+import { useHover } from '@/hooks/desktop/use-hover';
 import type { ChatSummary } from '@/services/messaging/view-models';
 
 import { ChatRowFrame } from './chat-row-frame';
@@ -63,30 +70,48 @@ export const ChatRow = memo(function ChatRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { unreadCount } = chat;
+  const { canHover, isHovered, hoverProps } = useHover();
 
   return (
-    <ChatRowFrame
-      chat={chat}
-      timestamp={chat.lastActivityAt}
-      isUnread={unreadCount > 0}
-      isSelected={isSelected}
-      onPress={() => onOpen(chat.id)}
-      onLongPress={onLongPress && (() => onLongPress(chat))}
-    >
-      <ChatPreview chat={chat} />
-      {chat.isMuted && (
-        <View role="img" aria-label={t('chats.row.muted')}>
-          <Icon name="notifications-off" size={16} color="textSecondary" />
-        </View>
+    <View {...hoverProps}>
+      <ChatRowFrame
+        chat={chat}
+        timestamp={chat.lastActivityAt}
+        isUnread={unreadCount > 0}
+        isSelected={isSelected}
+        onPress={() => onOpen(chat.id)}
+        onLongPress={onLongPress && (() => onLongPress(chat))}
+      >
+        <ChatPreview chat={chat} />
+        {chat.isMuted && (
+          <View role="img" aria-label={t('chats.row.muted')}>
+            <Icon name="notifications-off" size={16} color="textSecondary" />
+          </View>
+        )}
+        {unreadCount > 0 && (
+          <View
+            role="img"
+            aria-label={t('chats.row.unreadCount', { count: unreadCount })}
+          >
+            <Badge count={unreadCount} />
+          </View>
+        )}
+      </ChatRowFrame>
+      {canHover && onLongPress && (
+        <HoverActions isHovered={isHovered} style={styles.hoverActions}>
+          <IconButton
+            variant="tinted"
+            icon="ellipsis-horizontal"
+            size={HOVER_ACTION_SIZE}
+            label={t('desktop.hover.chatActions')}
+            onPress={() => onLongPress(chat)}
+          />
+        </HoverActions>
       )}
-      {unreadCount > 0 && (
-        <View
-          role="img"
-          aria-label={t('chats.row.unreadCount', { count: unreadCount })}
-        >
-          <Badge count={unreadCount} />
-        </View>
-      )}
-    </ChatRowFrame>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  hoverActions: { right: spacing.lg, bottom: spacing.sm },
 });

@@ -3,12 +3,20 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/avatar';
 import { spacing } from '@/config/theme';
+import { useHover } from '@/hooks/desktop/use-hover';
 import { createStyles } from '@/hooks/use-theme';
 import type { TimelineRow } from '@/services/messaging/view-models';
 
 import { MessageBubble } from './message-bubble';
-import { getMessageCapabilities } from './message-capabilities';
+import {
+  getMessageCapabilities,
+  hasMessageActions,
+} from './message-capabilities';
 import type { MessageHandlers } from './message-handlers';
+import {
+  HOVER_ACTIONS_WIDTH,
+  MessageHoverActions,
+} from './message-hover-actions';
 import { ReactionSummary } from './reaction-summary';
 import { SendFailureNotice } from './send-failure-notice';
 import { SwipeToReply } from './swipe-to-reply';
@@ -36,6 +44,8 @@ export function MessageRow({
   const styles = useStyles();
   const { sender, isOwn, reactions, failure } = message;
   const hasSender = isInGroup && !isOwn;
+  const { canRespond } = getMessageCapabilities(message, canSend);
+  const { canHover, isHovered, hoverProps } = useHover();
   const startReply = useCallback(
     () => handlers.startReply(message),
     [handlers, message],
@@ -44,17 +54,21 @@ export function MessageRow({
   return (
     <View
       role="listitem"
+      {...hoverProps}
       style={[
         styles.row,
         isLastInGroup && styles.lastInGroup,
         isHighlighted && styles.highlighted,
       ]}
     >
-      <SwipeToReply
-        isEnabled={getMessageCapabilities(message, canSend).canRespond}
-        onReply={startReply}
-      >
-        <View style={[styles.line, isOwn && styles.ownLine]}>
+      <SwipeToReply isEnabled={canRespond && !canHover} onReply={startReply}>
+        <View
+          style={[
+            styles.line,
+            isOwn && styles.ownLine,
+            canHover && (isOwn ? styles.ownHoverLine : styles.hoverLine),
+          ]}
+        >
           {hasSender && (
             <View style={styles.avatar}>
               {isLastInGroup && sender && (
@@ -80,6 +94,14 @@ export function MessageRow({
               hasSenderName={hasSender && isFirstInGroup}
               handlers={handlers}
             />
+            {canHover && hasMessageActions(message) && (
+              <MessageHoverActions
+                message={message}
+                isHovered={isHovered}
+                canRespond={canRespond}
+                handlers={handlers}
+              />
+            )}
             {reactions.length > 0 && (
               <ReactionSummary
                 reactions={reactions}
@@ -116,6 +138,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: 56,
     paddingRight: spacing.md,
   },
+  hoverLine: { paddingRight: HOVER_ACTIONS_WIDTH },
+  ownHoverLine: { paddingLeft: HOVER_ACTIONS_WIDTH },
   avatar: { width: AVATAR_SIZE },
   column: {
     maxWidth: MAX_BUBBLE_WIDTH,

@@ -1,0 +1,36 @@
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
+
+import { App } from '@/app';
+import { DesktopShell } from '@/navigation/desktop/desktop-shell';
+import { createWebDesktopWindow } from '@/platform/web/desktop-window';
+import { createWebTabLock } from '@/platform/web/tab-lock';
+import { createWebPlatform } from '@/platform/web/web-platform';
+import { UiProvider } from '@/providers/ui-provider';
+import { OtherTabScreen } from '@/screens/desktop/other-tab-screen';
+
+/** The app in a desktop browser. It reads no store until this tab holds the lock. */
+export function DesktopApp({ apiUrl }: { apiUrl: string }): ReactNode {
+  const [platform] = useState(createWebPlatform);
+  const [desktopWindow] = useState(createWebDesktopWindow);
+  const [tabLock] = useState(createWebTabLock);
+  const lockStatus = useSyncExternalStore(tabLock.subscribe, tabLock.getStatus);
+
+  switch (lockStatus) {
+    case 'acquiring':
+      return null;
+    case 'waiting':
+      return (
+        <UiProvider>
+          <OtherTabScreen onTakeOver={tabLock.takeOver} />
+        </UiProvider>
+      );
+    case 'held':
+      return (
+        <App
+          platform={platform}
+          apiUrl={apiUrl}
+          shell={<DesktopShell desktopWindow={desktopWindow} />}
+        />
+      );
+  }
+}

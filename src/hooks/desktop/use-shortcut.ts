@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { type ShortcutName, SHORTCUTS } from '@/config/shortcuts';
+
+import { useDesktopWindow } from './use-desktop-window';
+
+/** Of several handlers for one shortcut, the last to be enabled runs. Does nothing on a phone. */
+export function useShortcut(
+  name: ShortcutName,
+  onPress: () => void,
+  isEnabled = true,
+): void {
+  const desktopWindow = useDesktopWindow();
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+
+    return desktopWindow?.addKeyHandler({
+      keys: SHORTCUTS[name],
+      run: () => handlePress(),
+    });
+  }, [desktopWindow, isEnabled, name]);
+}

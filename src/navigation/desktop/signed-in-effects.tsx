@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { FileDropOverlay } from '@/components/modules/desktop/file-drop-overlay';
+import { useMessageNotifications } from '@/hooks/desktop/use-message-notifications';
+import { useUnreadTitle } from '@/hooks/desktop/use-unread-title';
+
+/** What a linked desktop does and shows whichever screen is open. */
+export function SignedInEffects(): ReactElement {
+  useUnreadTitle();
+  useMessageNotifications();
+
+  return <FileDropOverlay />;
+}

@@ -2,10 +2,12 @@ CREATE TYPE media_purpose AS ENUM (
     'moment',
     'profile_photo',
     'group_photo',
+    'verification_selfie',
+    'verification_document',
     'message_attachment'
 );
 
-CREATE TYPE media_type AS ENUM ('photo', 'gif', 'video', 'encrypted');
+CREATE TYPE media_type AS ENUM ('photo', 'gif', 'video', 'pdf', 'encrypted');
 
 CREATE TABLE media (
     id uuid PRIMARY KEY,

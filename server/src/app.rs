@@ -15,6 +15,10 @@ pub fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::devices::create_router())
         .merge(crate::device_links::create_router())
         .merge(crate::history_transfers::create_router())
+        .merge(crate::account::create_router())
+        .merge(crate::review::create_router())
+        .merge(crate::verification::create_router())
+        .merge(crate::reports::create_router())
         .merge(crate::friends::create_router())
         .merge(crate::media::create_router())
         .merge(crate::moments::create_router())
@@ -71,6 +75,25 @@ pub fn create_job_registry() -> JobRegistry {
         "prune_rate_limits",
         "0 * * * * *",
         crate::rate_limit::prune_rate_limits,
+    );
+
+    jobs.add::<crate::verification::VerificationPushJob>();
+    jobs.add::<crate::reports::RemoveContentJob>();
+    jobs.add::<crate::account::EraseAccountJob>();
+    jobs.add_periodic(
+        "delete_expired_documents",
+        "0 5 * * * *",
+        crate::verification::delete_expired_documents,
+    );
+    jobs.add_periodic(
+        "delete_expired_reports",
+        "0 5 * * * *",
+        crate::reports::delete_expired_reports,
+    );
+    jobs.add_periodic(
+        "resume_account_erasures",
+        "0 5 * * * *",
+        crate::account::resume_account_erasures,
     );
 
     jobs.add::<crate::friends::FriendPushJob>();

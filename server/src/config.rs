@@ -10,6 +10,8 @@ use clap::Args;
 use tracing_subscriber::EnvFilter;
 use url::Url;
 
+use crate::account::ServiceLinks;
+
 use crate::web::parse_web_directory;
 
 const DEFAULT_LOG_FILTER: &str = "warn,ciranda_server=info,ciranda_dev=info";
@@ -45,6 +47,9 @@ pub struct Config {
     /// Origin at which users reach this server, for links in emails.
     #[arg(long, env, value_parser = parse_http_url)]
     pub public_url: Url,
+
+    #[command(flatten)]
+    pub links: ServiceLinks,
 
     /// Comma-separated origins that may call the API from a browser, or `*`.
     #[arg(long, env, value_delimiter = ',', value_parser = parse_origin)]

@@ -1,5 +1,6 @@
 //! The Ciranda API and realtime server.
 
+pub mod account;
 pub mod app;
 pub mod auth;
 pub mod base64_bytes;
@@ -28,10 +29,13 @@ pub mod providers;
 pub mod push;
 pub mod rate_limit;
 pub mod realtime;
+pub mod reports;
+pub mod review;
 pub mod secret;
 pub mod server;
 pub mod state;
 pub mod users;
 pub mod validation;
+pub mod verification;
 pub mod wallet;
 pub mod web;

@@ -6,8 +6,8 @@ use ciranda_server::clock::SystemClock;
 use ciranda_server::config::{Config, create_log_filter, load_env_file};
 use ciranda_server::providers::{ProviderConfig, Providers};
 use ciranda_server::state::AppState;
-use ciranda_server::{database, openapi, server};
-use clap::{Args, Parser};
+use ciranda_server::{database, openapi, review, server};
+use clap::{Args, Parser, ValueEnum};
 
 /// The Ciranda API and realtime server.
 #[derive(Parser)]
@@ -17,6 +17,24 @@ enum Command {
     Serve(Box<ServeArguments>),
     /// Print the OpenAPI document.
     Openapi,
+    /// Grant or revoke access to the reviewer console.
+    Reviewer(ReviewerArguments),
+}
+
+#[derive(Args)]
+struct ReviewerArguments {
+    change: RoleChange,
+    /// The username of an existing account.
+    username: String,
+    /// PostgreSQL connection URL.
+    #[arg(long, env, hide_env_values = true)]
+    database_url: String,
+}
+
+#[derive(Clone, Copy, ValueEnum)]
+enum RoleChange {
+    Grant,
+    Revoke,
 }
 
 #[derive(Args)]
@@ -37,6 +55,7 @@ async fn run_command() -> anyhow::Result<()> {
 
     match Command::parse() {
         Command::Serve(arguments) => run_serve_command(*arguments).await,
+        Command::Reviewer(arguments) => run_reviewer_command(arguments).await,
         Command::Openapi => {
             println!("{}", openapi::create_document().to_pretty_json()?);
             Ok(())
@@ -55,4 +74,22 @@ async fn run_serve_command(arguments: ServeArguments) -> anyhow::Result<()> {
     let state = AppState::new(arguments.config, db, providers, Arc::new(SystemClock))?;
 
     server::run_until_signal(state, Router::new()).await
+}
+
+async fn run_reviewer_command(arguments: ReviewerArguments) -> anyhow::Result<()> {
+    let mut connection = database::open_connection(&arguments.database_url).await?;
+    let username = arguments.username;
+
+    match arguments.change {
+        RoleChange::Grant => {
+            review::grant_reviewer_role(&mut connection, &username).await?;
+            println!("{username} has the reviewer role");
+        }
+        RoleChange::Revoke => {
+            review::revoke_reviewer_role(&mut connection, &username).await?;
+            println!("{username} does not have the reviewer role");
+        }
+    }
+
+    Ok(())
 }

@@ -18,6 +18,9 @@ use crate::app::create_api_router;
     components(schemas(
         crate::error::ApiError,
         crate::devices::DevicesChanged,
+        crate::users::UserChanged,
+        crate::verification::VerificationChanged,
+        crate::verification::VerificationDocument,
         crate::friends::FriendsChanged,
         crate::media::MediaPurpose,
         crate::moments::MomentsChanged,

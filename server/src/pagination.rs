@@ -90,6 +90,18 @@ pub struct PageQuery {
 }
 
 impl PageQuery {
+    /// Returns the cursor for a list that is ordered oldest first.
+    pub fn get_ascending_cursor(&self) -> Cursor {
+        if self.cursor != Cursor::default() {
+            return self.cursor;
+        }
+
+        Cursor {
+            timestamp: DateTime::UNIX_EPOCH,
+            id: Uuid::nil(),
+        }
+    }
+
     /// Returns the SQL `LIMIT`: one row more than the page, which shows whether another follows.
     pub fn get_fetch_count(&self) -> i64 {
         i64::from(self.limit.0) + 1

@@ -10,12 +10,13 @@ use tower_http::set_header::SetResponseHeaderLayer;
 const INDEX_FILE: &str = "index.html";
 
 /// The URLs that load the app. API routes have no prefix, so the app's screens are below `/app`.
-const PAGE_PATHS: &[&str] = &["/", "/app", "/app/", "/app/{*screen}"];
+const PAGE_PATHS: &[&str] = &["/", "/app", "/app/", "/app/{*screen}", "/review"];
 
 /// The name of every file in these directories contains a hash of its content.
 const HASHED_DIRECTORIES: &[&str] = &["_expo", "assets"];
 
 /// Inline styles are allowed because React Native Web and the font loader create style elements.
+/// The reviewer console shows a downloaded PDF in the browser's own viewer: a frame with a plugin.
 const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; \
     script-src 'self'; \
     style-src 'self' 'unsafe-inline'; \
@@ -23,6 +24,8 @@ const CONTENT_SECURITY_POLICY: &str = "default-src 'none'; \
     img-src 'self' blob: data:; \
     media-src 'self' blob:; \
     connect-src 'self' blob: data:; \
+    frame-src blob:; \
+    object-src blob:; \
     base-uri 'none'; \
     form-action 'none'; \
     frame-ancestors 'none'";

@@ -4,3 +4,4 @@ pub mod database;
 pub mod gateway;
 pub mod inbox;
 pub mod inbox_routes;
+pub mod reviewer_routes;

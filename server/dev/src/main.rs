@@ -6,7 +6,7 @@ use std::sync::Arc;
 
 use ciranda_dev::database::{DEFAULT_DATABASE_URL, create_database_if_missing};
 use ciranda_dev::inbox::Inbox;
-use ciranda_dev::inbox_routes;
+use ciranda_dev::{inbox_routes, reviewer_routes};
 use ciranda_server::clock::SystemClock;
 use ciranda_server::config::{Config, create_log_filter, load_env_file};
 use ciranda_server::state::AppState;
@@ -19,6 +19,9 @@ const DEFAULT_SETTINGS: &[(&str, &str)] = &[
     ("database_url", DEFAULT_DATABASE_URL),
     ("media_store", concat!(env!("CARGO_MANIFEST_DIR"), "/media")),
     ("public_url", "http://localhost"),
+    ("terms_url", "https://example.com/terms"),
+    ("privacy_policy_url", "https://example.com/privacy"),
+    ("support_url", "https://example.com/support"),
     ("cors_origins", "*"),
     // Seeding and end-to-end tests send every user's requests from one address.
     ("rate_limit_multiplier", "1000"),
@@ -44,7 +47,10 @@ async fn run_server() -> anyhow::Result<()> {
     let inbox = Arc::new(Inbox::default());
     let state = AppState::new(config, db, inbox.create_providers(), Arc::new(SystemClock))?;
 
-    server::run_until_signal(state, inbox_routes::create_router(inbox)).await
+    let dev_routes =
+        inbox_routes::create_router(inbox).merge(reviewer_routes::create_router(state.db.clone()));
+
+    server::run_until_signal(state, dev_routes).await
 }
 
 fn parse_config() -> anyhow::Result<Config> {

@@ -1,4 +1,5 @@
 use axum::extract::FromRequestParts;
+use axum::http::HeaderMap;
 use axum::http::request::Parts;
 use axum_extra::headers::authorization::Bearer;
 use axum_extra::headers::{Authorization, HeaderMapExt};
@@ -23,23 +24,25 @@ impl FromRequestParts<AppState> for AuthenticatedDevice {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let authorization = parts
-            .headers
-            .typed_get::<Authorization<Bearer>>()
-            .ok_or_else(|| {
-                ApiError::new(
-                    ErrorCode::Unauthorized,
-                    "Authorization header must hold a bearer token",
-                )
-            })?;
-
-        let device = authenticate_token(state, authorization.token()).await?;
+        let token = read_bearer_token(&parts.headers)?;
+        let device = authenticate_token(state, &token).await?;
         state
             .rate_limiter
             .check(DEVICE_REQUEST_LIMIT, device.device_id)?;
 
         Ok(device)
     }
+}
+
+pub fn read_bearer_token(headers: &HeaderMap) -> ApiResult<String> {
+    let authorization = headers
+        .typed_get::<Authorization<Bearer>>()
+        .ok_or_else(|| {
+            let message = "Authorization header must hold a bearer token";
+            ApiError::new(ErrorCode::Unauthorized, message)
+        })?;
+
+    Ok(authorization.token().to_owned())
 }
 
 /// Returns the device whose session has this token.

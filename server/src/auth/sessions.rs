@@ -85,3 +85,21 @@ pub async fn end_sessions(
         device_ids,
     })
 }
+
+/// Deletes what grants access without a device's session: sign-in challenges, the reset link and
+/// sessions of the reviewer console.
+pub async fn delete_credential_tokens(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH challenges AS (DELETE FROM signin_challenges WHERE user_id = $1),
+              resets AS (DELETE FROM password_resets WHERE user_id = $1)
+         DELETE FROM reviewer_sessions WHERE user_id = $1",
+        user_id,
+    )
+    .execute(connection)
+    .await?;
+
+    Ok(())
+}

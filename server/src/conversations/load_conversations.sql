@@ -17,6 +17,7 @@ SELECT
     conversation.is_muted AS "is_muted!",
     CASE
         WHEN NOT conversation.is_current THEN 'not_member'
+        WHEN (SELECT NOT is_active FROM users WHERE id = conversation.peer_id) THEN 'user_unavailable'
         WHEN NOT is_blocked_between($1, conversation.peer_id) THEN NULL
         WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = conversation.peer_id)
             THEN 'user_blocked'

@@ -2,6 +2,7 @@
 
 mod devices;
 mod direct;
+mod erasure;
 mod group_queries;
 mod group_routes;
 mod groups;
@@ -18,6 +19,7 @@ pub use devices::{DevicePublicKeys, list_member_devices};
 pub use direct::{
     get_or_create_direct_conversation, get_or_create_direct_conversations, require_peer_not_blocked,
 };
+pub use erasure::leave_all_groups;
 pub use membership::{
     Membership, create_not_member_error, get_membership, is_current_member, lock_membership,
 };

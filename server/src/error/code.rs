@@ -38,6 +38,14 @@ pub enum ErrorCode {
     LinkExpired,
     LinkAlreadyUsed,
 
+    // Verification and review
+    VerificationSubmitted,
+    ResubmissionTooSoon,
+    NotReviewer,
+    OwnReviewItem,
+    AlreadyDecided,
+    AccountSuspended,
+
     // Friends and blocks
     UserBlocked,
     UserUnavailable,
@@ -115,6 +123,12 @@ impl ErrorCode {
             Self::LinkInvalid => StatusCode::UNPROCESSABLE_ENTITY,
             Self::LinkExpired => StatusCode::GONE,
             Self::LinkAlreadyUsed => StatusCode::CONFLICT,
+
+            Self::VerificationSubmitted | Self::ResubmissionTooSoon => StatusCode::CONFLICT,
+            Self::NotReviewer | Self::OwnReviewItem | Self::AccountSuspended => {
+                StatusCode::FORBIDDEN
+            }
+            Self::AlreadyDecided => StatusCode::CONFLICT,
 
             Self::UserBlocked | Self::UserUnavailable => StatusCode::FORBIDDEN,
             Self::NotFriends | Self::FriendLimitReached => StatusCode::CONFLICT,

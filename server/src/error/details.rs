@@ -14,7 +14,8 @@ pub struct ErrorDetails {
     #[schema(nullable = false)]
     pub field: Option<&'static str>,
 
-    /// `rate_limited`, `too_many_attempts`: the delay before another attempt can succeed.
+    /// `rate_limited`, `too_many_attempts`, `resubmission_too_soon`: the delay before another
+    /// attempt can succeed.
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub retry_after_seconds: Option<u64>,

@@ -115,15 +115,21 @@ pub async fn unblock_user(
 }
 
 /// Fails with `user_blocked` if the caller has blocked one of `user_ids`, and otherwise
-/// with the neutral `user_unavailable` if one of them has blocked the caller.
+/// with the neutral `user_unavailable` if one of them has blocked the caller, or is suspended
+/// or deleted.
 pub async fn require_not_blocked(
     executor: impl PgExecutor<'_>,
     caller_id: Uuid,
     user_ids: &[Uuid],
 ) -> ApiResult<()> {
     let is_blocked_by_caller = sqlx::query_scalar!(
-        "SELECT bool_or(blocker_id = $1) FROM blocks
-         WHERE (blocker_id = $1 AND blocked_id = ANY($2)) OR (blocked_id = $1 AND blocker_id = ANY($2))",
+        "SELECT bool_or(is_blocked_by_caller)
+         FROM (
+             SELECT blocker_id = $1 AS is_blocked_by_caller FROM blocks
+             WHERE (blocker_id = $1 AND blocked_id = ANY($2)) OR (blocked_id = $1 AND blocker_id = ANY($2))
+             UNION ALL
+             SELECT false FROM users WHERE id = ANY($2) AND NOT is_active
+         ) restriction",
         caller_id,
         user_ids,
     )

@@ -2,6 +2,7 @@
 
 mod blocks;
 mod close_list;
+mod erasure;
 mod friendships;
 mod push;
 mod relationship;
@@ -13,6 +14,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 pub use blocks::require_not_blocked;
+pub use erasure::delete_relationships;
 pub use push::FriendPushJob;
 
 use crate::realtime::ServerEvent;

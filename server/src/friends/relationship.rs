@@ -29,7 +29,7 @@ pub enum Relationship {
     Friend,
     /// The caller has blocked the user.
     Blocked,
-    /// The user has blocked the caller.
+    /// The user has blocked the caller, or is suspended or deleted.
     Unavailable,
 }
 
@@ -82,7 +82,7 @@ pub(super) async fn find_profile(
                    WHEN friendship.user_id IS NOT NULL THEN 'friend'
                    WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2)
                        THEN 'blocked'
-                   WHEN is_blocked_between($1, $2) THEN 'unavailable'
+                   WHEN is_blocked_between($1, $2) OR NOT users.is_active THEN 'unavailable'
                    WHEN EXISTS (SELECT FROM friend_requests WHERE requester_id = $1 AND addressee_id = $2)
                        THEN 'request_sent'
                    WHEN EXISTS (SELECT FROM friend_requests WHERE requester_id = $2 AND addressee_id = $1)

@@ -27,15 +27,15 @@ async fn can_read_media(
     caller: AuthenticatedDevice,
     media: &Media,
 ) -> sqlx::Result<bool> {
-    let is_uploader = media.uploader_id == caller.user_id;
-    let Some(parent_id) = media.parent_id else {
-        return Ok(is_uploader);
-    };
+    let user_id = caller.user_id;
 
-    match media.purpose {
-        MediaPurpose::Moment => can_view_moment(db, caller.user_id, parent_id).await,
-        MediaPurpose::ProfilePhoto => Ok(true),
-        MediaPurpose::GroupPhoto => is_current_member(db, caller.user_id, parent_id).await,
-        MediaPurpose::MessageAttachment => can_read_message(db, caller.user_id, parent_id).await,
+    match (media.purpose, media.parent_id) {
+        // Not even their uploader reads these. Reviewers do, through a route that records it.
+        (MediaPurpose::VerificationSelfie | MediaPurpose::VerificationDocument, _) => Ok(false),
+        (_, None) => Ok(media.uploader_id == user_id),
+        (MediaPurpose::Moment, Some(id)) => can_view_moment(db, user_id, id).await,
+        (MediaPurpose::ProfilePhoto, Some(_)) => Ok(true),
+        (MediaPurpose::GroupPhoto, Some(id)) => is_current_member(db, user_id, id).await,
+        (MediaPurpose::MessageAttachment, Some(id)) => can_read_message(db, user_id, id).await,
     }
 }

@@ -9,6 +9,7 @@ use uuid::Uuid;
 
 use super::access::get_readable_media;
 use super::inspection::THUMBNAIL_CONTENT_TYPE;
+use super::queries::{Media, find_media};
 use super::store::Rendition;
 use crate::auth::AuthenticatedDevice;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -32,7 +33,9 @@ pub async fn download_media(
     Path(media_ref): Path<Uuid>,
     headers: HeaderMap,
 ) -> ApiResult<Response> {
-    serve_file(&state, caller, media_ref, Rendition::Original, &headers).await
+    let media = get_readable_media(&state.db, caller, media_ref).await?;
+
+    serve_file(&state, &media, Rendition::Original, &headers).await
 }
 
 /// Returns a file's thumbnail, under the same access rule as the file.
@@ -49,17 +52,26 @@ pub async fn download_media_thumbnail(
     Path(media_ref): Path<Uuid>,
     headers: HeaderMap,
 ) -> ApiResult<Response> {
-    serve_file(&state, caller, media_ref, Rendition::Thumbnail, &headers).await
+    let media = get_readable_media(&state.db, caller, media_ref).await?;
+
+    serve_file(&state, &media, Rendition::Thumbnail, &headers).await
+}
+
+/// Returns a whole file, for a route that has applied an access rule of its own.
+pub async fn serve_authorized_media(state: &AppState, media_ref: Uuid) -> ApiResult<Response> {
+    let media = find_media(&state.db, media_ref)
+        .await?
+        .ok_or_else(|| ApiError::not_found("media"))?;
+
+    serve_file(state, &media, Rendition::Original, &HeaderMap::new()).await
 }
 
 async fn serve_file(
     state: &AppState,
-    caller: AuthenticatedDevice,
-    media_ref: Uuid,
+    media: &Media,
     rendition: Rendition,
     request_headers: &HeaderMap,
 ) -> ApiResult<Response> {
-    let media = get_readable_media(&state.db, caller, media_ref).await?;
     let (content_type, size_bytes) = match rendition {
         Rendition::Original => (media.content_type.as_str(), Some(media.size_bytes)),
         Rendition::Thumbnail => (THUMBNAIL_CONTENT_TYPE, media.thumbnail_size_bytes),
@@ -74,7 +86,7 @@ async fn serve_file(
     let byte_range = requested_range.clone().unwrap_or(0..=size_bytes - 1);
     let stream = state
         .media_store
-        .read_range(media_ref, rendition, &byte_range)
+        .read_range(media.id, rendition, &byte_range)
         .await?;
 
     let (first_byte, last_byte) = byte_range.into_inner();

@@ -93,7 +93,7 @@ pub(super) fn inspect_upload(
             let (dimensions, duration_ms) = inspect_video(path, thumbnail_dimensions)?;
             (Some(dimensions), Some(duration_ms))
         }
-        MediaType::Encrypted => (None, None),
+        MediaType::Pdf | MediaType::Encrypted => (None, None),
     };
 
     Ok(MediaProperties {

@@ -38,7 +38,8 @@ pub async fn delete_profile_photo(
     Ok(StatusCode::NO_CONTENT)
 }
 
-async fn replace_profile_photo(
+/// `None` removes the photo.
+pub async fn replace_profile_photo(
     state: &AppState,
     user_id: Uuid,
     media_ref: Option<Uuid>,

@@ -14,6 +14,8 @@ pub enum MediaPurpose {
     Moment,
     ProfilePhoto,
     GroupPhoto,
+    VerificationSelfie,
+    VerificationDocument,
     MessageAttachment,
 }
 
@@ -22,6 +24,8 @@ impl MediaPurpose {
         match self {
             Self::Moment => &[MediaType::Photo, MediaType::Gif, MediaType::Video],
             Self::ProfilePhoto | Self::GroupPhoto => &[MediaType::Photo],
+            Self::VerificationSelfie => &[MediaType::Photo],
+            Self::VerificationDocument => &[MediaType::Photo, MediaType::Pdf],
             Self::MessageAttachment => &[MediaType::Encrypted],
         }
     }
@@ -46,6 +50,7 @@ pub(super) enum MediaType {
     Photo,
     Gif,
     Video,
+    Pdf,
     /// Ciphertext, which the server stores without inspecting it.
     Encrypted,
 }
@@ -56,13 +61,14 @@ impl MediaType {
             "image/jpeg" | "image/png" => Some(Self::Photo),
             "image/gif" => Some(Self::Gif),
             "video/mp4" => Some(Self::Video),
+            "application/pdf" => Some(Self::Pdf),
             _ => None,
         }
     }
 
     pub(super) fn get_max_size_bytes(self) -> usize {
         match self {
-            Self::Photo => 10 * MEBIBYTE,
+            Self::Photo | Self::Pdf => 10 * MEBIBYTE,
             Self::Gif => 15 * MEBIBYTE,
             Self::Video => 64 * MEBIBYTE,
             Self::Encrypted => MAX_FILE_BYTES,

@@ -9,6 +9,7 @@ use super::upload_form::UploadForm;
 use crate::error::{ApiError, ApiResult, ErrorCode, ErrorDetails};
 
 pub(super) struct Media {
+    pub id: Uuid,
     pub uploader_id: Uuid,
     pub purpose: MediaPurpose,
     pub parent_id: Option<Uuid>,
@@ -57,7 +58,7 @@ pub(super) async fn insert_media(
 pub(super) async fn find_media(db: &PgPool, media_ref: Uuid) -> sqlx::Result<Option<Media>> {
     sqlx::query_as!(
         Media,
-        r#"SELECT uploader_id, purpose AS "purpose: MediaPurpose", parent_id, content_type,
+        r#"SELECT id, uploader_id, purpose AS "purpose: MediaPurpose", parent_id, content_type,
                size_bytes, thumbnail_size_bytes
            FROM media
            WHERE id = $1 AND discarded_at IS NULL"#,

@@ -15,6 +15,7 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 pub use batchers::MessageBatchers;
+pub use deletion::{delete_authored_messages, delete_message_by_id};
 pub use history::load_previews;
 pub use push::MessagePushJob;
 pub use queries::can_read_message;

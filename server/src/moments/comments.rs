@@ -148,7 +148,7 @@ pub async fn delete_moment_comment(
         return Err(ApiError::new(ErrorCode::Forbidden, message));
     }
 
-    delete_reaction(&state, moment_id, comment_id).await?;
+    delete_reaction(&state, comment_id).await?;
 
     Ok(StatusCode::NO_CONTENT)
 }

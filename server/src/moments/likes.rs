@@ -68,7 +68,7 @@ pub async fn unlike_moment(
     .fetch_optional(&state.db)
     .await?;
     if let Some(like_id) = like_id {
-        delete_reaction(&state, moment_id, like_id).await?;
+        delete_reaction(&state, like_id).await?;
     }
 
     Ok(Json(

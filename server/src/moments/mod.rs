@@ -4,6 +4,7 @@ mod activity;
 mod audience;
 mod audience_preview;
 mod comments;
+mod erasure;
 mod events;
 mod feed;
 mod likes;
@@ -19,8 +20,11 @@ mod visibility;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+pub use erasure::delete_authored_moments;
 pub use events::{MomentActivityChanged, MomentCreated, MomentReactionsChanged, MomentsChanged};
+pub use publishing::delete_owned_moments;
 pub use push::{MomentPushJob, ReactionPushJob};
+pub use reactions::delete_reaction;
 pub use visibility::{VisibilityChange, VisibilityScope, can_view_moment};
 
 use crate::state::AppState;

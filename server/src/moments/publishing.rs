@@ -121,17 +121,30 @@ pub async fn delete_moments(
 ) -> ApiResult<StatusCode> {
     check_item_count("momentIds", moment_ids.len(), 1..=MAX_SELECTED_MOMENT_COUNT)?;
 
-    let scope = VisibilityScope::Moments(&moment_ids);
-    let mut change = VisibilityChange::begin(&state, caller.user_id, scope).await?;
+    if !delete_owned_moments(&state, caller.user_id, &moment_ids).await? {
+        return Err(ApiError::not_found("Moment"));
+    }
+
+    Ok(StatusCode::NO_CONTENT)
+}
+
+/// Returns false if the owner has none of `moment_ids`.
+pub async fn delete_owned_moments(
+    state: &AppState,
+    owner_id: Uuid,
+    moment_ids: &[Uuid],
+) -> ApiResult<bool> {
+    let scope = VisibilityScope::Moments(moment_ids);
+    let mut change = VisibilityChange::begin(state, owner_id, scope).await?;
     let deleted_ids = sqlx::query_scalar!(
         "DELETE FROM moments WHERE owner_id = $1 AND id = ANY($2) RETURNING id",
-        caller.user_id,
-        &moment_ids,
+        owner_id,
+        moment_ids,
     )
     .fetch_all(&mut *change.transaction)
     .await?;
     if deleted_ids.is_empty() {
-        return Err(ApiError::not_found("Moment"));
+        return Ok(false);
     }
 
     discard_media(
@@ -141,9 +154,9 @@ pub async fn delete_moments(
         state.now(),
     )
     .await?;
-    change.commit(&state).await?;
+    change.commit(state).await?;
 
-    Ok(StatusCode::NO_CONTENT)
+    Ok(true)
 }
 
 /// Returns false if the owner has already created a Moment with this id.

@@ -85,16 +85,17 @@ pub(super) async fn add_reaction(state: &AppState, reaction: NewReaction) -> Api
 }
 
 /// The caller has checked who may delete the reaction.
-pub(super) async fn delete_reaction(
-    state: &AppState,
-    moment_id: Uuid,
-    reaction_id: Uuid,
-) -> ApiResult<()> {
+pub async fn delete_reaction(state: &AppState, reaction_id: Uuid) -> ApiResult<()> {
     let viewers = list_reaction_viewers(&state.db, reaction_id).await?;
-    sqlx::query!("DELETE FROM moment_reactions WHERE id = $1", reaction_id)
-        .execute(&state.db)
-        .await?;
-    emit_reaction_change(state, moment_id, &viewers);
+    let moment_id = sqlx::query_scalar!(
+        "DELETE FROM moment_reactions WHERE id = $1 RETURNING moment_id",
+        reaction_id
+    )
+    .fetch_optional(&state.db)
+    .await?;
+    if let Some(moment_id) = moment_id {
+        emit_reaction_change(state, moment_id, &viewers);
+    }
 
     Ok(())
 }

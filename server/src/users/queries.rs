@@ -97,6 +97,7 @@ pub async fn update_account(
 pub struct Credentials {
     pub user_id: Uuid,
     pub password_hash: String,
+    pub is_suspended: bool,
 }
 
 /// `identifier` is a normalized email address or phone number.
@@ -106,7 +107,9 @@ pub async fn find_credentials(
 ) -> sqlx::Result<Option<Credentials>> {
     sqlx::query_as!(
         Credentials,
-        "SELECT id AS user_id, password_hash FROM users WHERE email = $1 OR phone = $1",
+        r#"SELECT id AS user_id, password_hash, suspended_at IS NOT NULL AS "is_suspended!"
+           FROM users
+           WHERE email = $1 OR phone = $1"#,
         identifier,
     )
     .fetch_optional(db)

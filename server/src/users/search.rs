@@ -128,6 +128,7 @@ async fn list_users_by_prefix(
         r#"SELECT to_user_summary(users) AS "user!: UserSummary"
            FROM users
            WHERE search_text LIKE '% ' || escape_like(fold_text($2)) || '%' AND id <> $1
+             AND is_active
            ORDER BY username = fold_text($2) DESC, starts_with(username, fold_text($2)) DESC,
                     display_name COLLATE "und-x-icu", id
            LIMIT $3"#,
@@ -152,7 +153,7 @@ async fn list_users_by_phone(
     let rows = sqlx::query!(
         r#"SELECT phone, to_user_summary(users) AS "user!: UserSummary"
            FROM users
-           WHERE phone = ANY($2) AND id <> $1
+           WHERE phone = ANY($2) AND id <> $1 AND is_active
              AND (phone_visibility = 'everyone'
                   OR (phone_visibility = 'friends' AND are_friends(id, $1)))"#,
         caller_id,

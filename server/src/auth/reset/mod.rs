@@ -8,8 +8,7 @@ mod routes;
 
 use super::attempts::PASSWORD_ATTEMPTS;
 use super::password::{hash_password, validate_password};
-use super::sessions::{SessionEnd, end_sessions};
-use super::signin::delete_challenges;
+use super::sessions::{SessionEnd, delete_credential_tokens, end_sessions};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 
@@ -32,7 +31,7 @@ async fn reset_password(state: &AppState, token: &str, password: &str) -> ApiRes
         })?;
 
     let sessions = end_sessions(&mut transaction, user.id, None, SessionEnd::SignOut).await?;
-    delete_challenges(&mut transaction, user.id).await?;
+    delete_credential_tokens(&mut transaction, user.id).await?;
     for identifier in [&user.email, &user.phone] {
         PASSWORD_ATTEMPTS
             .clear_attempts(&mut *transaction, identifier)

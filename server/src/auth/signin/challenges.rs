@@ -71,11 +71,3 @@ pub async fn redeem_challenge(
         )
     })
 }
-
-pub async fn delete_challenges(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM signin_challenges WHERE user_id = $1", user_id)
-        .execute(connection)
-        .await?;
-
-    Ok(())
-}

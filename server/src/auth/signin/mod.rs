@@ -5,5 +5,5 @@ mod challenges;
 mod models;
 mod routes;
 
-pub use challenges::{SigninChallenge, create_challenge, delete_challenges};
+pub use challenges::{SigninChallenge, create_challenge};
 pub use routes::create_router;

@@ -7,13 +7,6 @@ use crate::devices::NewDevice;
 use crate::users::Account;
 
 #[derive(Deserialize, ToSchema)]
-pub struct SigninRequest {
-    /// An email address or a phone number.
-    pub identifier: String,
-    pub password: String,
-}
-
-#[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CreateSessionRequest {
     /// From a `SigninChallenge`.

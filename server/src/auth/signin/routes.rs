@@ -4,21 +4,18 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::challenges::{SigninChallenge, create_challenge, redeem_challenge};
-use super::models::{CreateSessionRequest, Session, SigninRequest};
+use super::models::{CreateSessionRequest, Session};
 use crate::auth::AuthenticatedDevice;
-use crate::auth::attempts::PASSWORD_ATTEMPTS;
-use crate::auth::password::verify_password;
+use crate::auth::credentials::{SIGNIN_LIMIT, SigninRequest, authenticate_user};
 use crate::auth::sessions::{SessionEnd, end_sessions, start_session};
 use crate::devices::{self, DevicePlatform, DevicesChanged};
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::error::{ApiError, ApiResult};
 use crate::extract::Json;
-use crate::rate_limit::{ClientAddress, RateLimit};
+use crate::rate_limit::ClientAddress;
 use crate::state::AppState;
-use crate::users::fields::parse_identifier;
-use crate::users::queries::{find_credentials, get_account, lock_users};
+use crate::users::queries::get_account;
 
 const SIGNATURE_LABEL: &str = "ciranda.signin.v1";
-const SIGNIN_LIMIT: RateLimit = RateLimit::per_minute("signin", 30);
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -36,38 +33,10 @@ async fn sign_in(
     Json(request): Json<SigninRequest>,
 ) -> ApiResult<Json<SigninChallenge>> {
     state.rate_limiter.check(SIGNIN_LIMIT, address)?;
-    let identifier = parse_identifier(&request.identifier)?;
+    let mut user = authenticate_user(&state, &request.identifier, &request.password).await?;
 
-    // Counted before the check, so that concurrent guesses cannot exceed the limit.
-    PASSWORD_ATTEMPTS
-        .record_attempt(&state.db, &identifier, state.now())
-        .await?;
-
-    let credentials = find_credentials(&state.db, &identifier).await?;
-    let password_hash = credentials
-        .as_ref()
-        .map(|found| found.password_hash.as_str());
-    let is_correct = verify_password(&request.password, password_hash).await?;
-    let credentials = credentials
-        .filter(|_| is_correct)
-        .ok_or_else(create_credentials_error)?;
-
-    // A password reset may have committed while the password was being verified.
-    let mut transaction = state.db.begin().await?;
-    lock_users(&mut *transaction, &[credentials.user_id]).await?;
-    if find_credentials(&mut *transaction, &identifier)
-        .await?
-        .as_ref()
-        != Some(&credentials)
-    {
-        return Err(create_credentials_error());
-    }
-
-    PASSWORD_ATTEMPTS
-        .clear_attempts(&mut *transaction, &identifier)
-        .await?;
-    let challenge = create_challenge(&mut transaction, credentials.user_id, state.now()).await?;
-    transaction.commit().await?;
+    let challenge = create_challenge(&mut user.transaction, user.user_id, state.now()).await?;
+    user.transaction.commit().await?;
 
     Ok(Json(challenge))
 }
@@ -156,11 +125,4 @@ async fn sign_out(
     sessions.disconnect(&state);
 
     Ok(StatusCode::NO_CONTENT)
-}
-
-fn create_credentials_error() -> ApiError {
-    ApiError::new(
-        ErrorCode::InvalidCredentials,
-        "identifier or password is incorrect",
-    )
 }

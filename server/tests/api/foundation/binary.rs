@@ -26,6 +26,9 @@ fn create_command(app: &TestApp, provider: &MockHttpServer, directory: &TempDir)
         .env("HOST", "127.0.0.1")
         .env("PORT", "0")
         .env("PUBLIC_URL", "https://api.example.com")
+        .env("TERMS_URL", "https://example.com/terms")
+        .env("PRIVACY_POLICY_URL", "https://example.com/privacy")
+        .env("SUPPORT_URL", "https://example.com/support")
         .env("MEDIA_STORE", directory.path())
         .env(
             "SMTP_URL",

@@ -3,6 +3,7 @@ use std::sync::Arc;
 
 use axum::Router;
 use ciranda_dev::inbox::Inbox;
+use ciranda_server::account::ServiceLinks;
 use ciranda_server::config::Config;
 use ciranda_server::providers::Providers;
 use ciranda_server::state::AppState;
@@ -122,6 +123,11 @@ fn create_config(
         host: address.ip(),
         port: address.port(),
         public_url: format!("http://{address}").parse().unwrap(),
+        links: ServiceLinks {
+            terms_url: "https://example.com/terms".parse().unwrap(),
+            privacy_policy_url: "https://example.com/privacy".parse().unwrap(),
+            support_url: "https://example.com/support".parse().unwrap(),
+        },
         cors_origins: Vec::new(),
         trusted_proxy_count: 0,
         rate_limit_multiplier: 1000.try_into().unwrap(),

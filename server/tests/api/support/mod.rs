@@ -3,6 +3,7 @@ mod client;
 mod clock;
 mod database;
 pub mod messaging;
+mod reviewer;
 mod social;
 mod socket;
 mod user;
@@ -11,6 +12,7 @@ use std::time::Duration;
 
 pub use app::TestApp;
 pub use client::{TestClient, TestResponse};
+pub use reviewer::TestReviewer;
 pub use social::{
     PHOTO_JPEG, add_close_friend, block_user, create_file_part, list_all_pages, make_friends,
     pluck, remove_friend, upload_form, upload_media, upload_photo,

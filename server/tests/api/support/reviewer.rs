@@ -1,0 +1,33 @@
+use ciranda_server::review::grant_reviewer_role;
+use serde_json::json;
+
+use super::{TEST_PASSWORD, TestApp, TestClient, TestResponse, TestUser};
+
+pub struct TestReviewer {
+    /// The same account on a phone.
+    pub user: TestUser,
+    /// Has a console session.
+    pub client: TestClient,
+}
+
+impl TestApp {
+    pub async fn create_test_reviewer(&self, username: &str) -> TestReviewer {
+        let user = self.create_test_user(username).await;
+        let mut connection = self.state.db.acquire().await.unwrap();
+        grant_reviewer_role(&mut connection, username)
+            .await
+            .unwrap();
+        drop(connection);
+
+        let session = self.sign_in_to_console(&user).await.expect_success();
+        let client = self.client.with_token(session["token"].as_str().unwrap());
+
+        TestReviewer { user, client }
+    }
+
+    pub async fn sign_in_to_console(&self, user: &TestUser) -> TestResponse {
+        let credentials = json!({ "identifier": user.email, "password": TEST_PASSWORD });
+
+        self.client.post("/review/session", credentials).await
+    }
+}

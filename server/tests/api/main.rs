@@ -8,3 +8,4 @@ mod media;
 mod messaging;
 mod moments;
 mod support;
+mod wallet;

@@ -27,6 +27,10 @@ pub struct MockHttpServer {
 
 impl MockHttpServer {
     pub async fn start(status: StatusCode) -> Self {
+        Self::start_with_body(status, Value::Null).await
+    }
+
+    pub async fn start_with_body(status: StatusCode, response_body: Value) -> Self {
         let (sender, requests) = unbounded_channel();
         let record_request = async move |headers: HeaderMap, Json(body): Json<Value>| {
             let authorization = headers["authorization"].to_str().unwrap().to_owned();
@@ -36,7 +40,7 @@ impl MockHttpServer {
                     body,
                 })
                 .unwrap();
-            status
+            (status, Json(response_body))
         };
 
         let listener = TcpListener::bind((Ipv4Addr::LOCALHOST, 0)).await.unwrap();

@@ -2,6 +2,7 @@ mod binary;
 mod http;
 mod mock_servers;
 mod openapi;
+mod payment_gateway;
 mod providers;
 mod push;
 mod rate_limits;

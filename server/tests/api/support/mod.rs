@@ -3,6 +3,7 @@ mod client;
 mod clock;
 mod database;
 pub mod messaging;
+pub mod money;
 mod reviewer;
 mod social;
 mod socket;

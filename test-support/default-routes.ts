@@ -1,5 +1,6 @@
 import type { Schemas } from '@/services/api/types';
 
+import { buildWallet } from './builders/wallet';
 import type { FakeApi } from './fake-api';
 
 /** Answers the requests that every test causes, for an account with no data. */
@@ -43,6 +44,12 @@ export function registerDefaultRoutes(
     lastAudience: 'friends',
     lastExceptUsers: [],
   }));
+  api.on('GET', '/wallet', () => buildWallet());
+  api.on('GET', '/wallet/transactions', () => ({
+    items: [],
+    nextCursor: null,
+  }));
+  api.on('GET', '/wallet/payment-methods', () => []);
   api.on('GET', '/me', () => user);
   api.on('GET', '/devices', () => []);
   api.on('GET', '/history-transfers', () => []);

@@ -6,6 +6,7 @@ import { seedFriends } from './friends';
 import { seedMoments } from './moments';
 import type { SeedAccounts } from './seed-accounts';
 import { createTestUser, type TestUser } from './test-user';
+import { seedWallet } from './wallet';
 
 export type SeededUsers = Record<TestLoginId, TestUser>;
 
@@ -13,6 +14,7 @@ export type SeededUsers = Record<TestLoginId, TestUser>;
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedFriends,
   seedChats,
+  seedWallet,
   seedMoments,
 ];
 

@@ -73,6 +73,9 @@ export const toneColors: Record<Tone, ColorPair> = {
   danger: { background: 'dangerSurface', foreground: 'danger' },
 };
 
+/** The same in both color schemes. */
+export const brandGradient = ['#5A0B24', '#AB2851'] as const;
+
 export const avatarGradients = [
   ['#EE8557', '#C8402A'],
   ['#4BB39E', '#1B7668'],

@@ -4,8 +4,15 @@ import type { NotificationData } from '@/platform/notifications';
 const PATHS_BY_ID_FIELD = [
   { idField: 'conversationId', pathPrefix: 'chats' },
   { idField: 'momentId', pathPrefix: 'moments' },
+  { idField: 'splitBillId', pathPrefix: 'split-bills' },
+  { idField: 'transactionId', pathPrefix: 'transactions' },
   { idField: 'userId', pathPrefix: 'users' },
 ];
+
+/** The path for each `type` of payload that has no id. */
+const PATHS_BY_TYPE = new Map<unknown, string>([
+  ['receiving_limit', 'wallet/limits'],
+]);
 
 /** Returns the deep-link path that a tap opens, or `null` to stay on the current screen. */
 export function getNotificationPath(data: NotificationData): string | null {
@@ -15,5 +22,5 @@ export function getNotificationPath(data: NotificationData): string | null {
       return `${pathPrefix}/${encodeURIComponent(id)}`;
     }
   }
-  return null;
+  return PATHS_BY_TYPE.get(data.type) ?? null;
 }

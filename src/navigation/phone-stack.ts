@@ -8,6 +8,7 @@ import { chatsScreens } from './areas/chats';
 import { devicesScreens } from './areas/devices';
 import { friendsScreens } from './areas/friends';
 import { momentsScreens } from './areas/moments';
+import { walletScreens } from './areas/wallet';
 import { PhoneTabs, tabPaths } from './phone-tabs';
 
 /** A change of session replaces the whole stack with the first screen of the other group. */
@@ -23,6 +24,7 @@ export const phoneStack = createNativeStackNavigator({
         ...devicesScreens,
         ...friendsScreens,
         ...momentsScreens,
+        ...walletScreens,
       },
     },
     SignedOut: {

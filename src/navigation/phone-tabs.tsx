@@ -10,6 +10,7 @@ import { useUnreadActivityCount } from '@/hooks/moments/use-moment-activity';
 import { MeScreen } from '@/screens/account/me-screen';
 import { ChatsScreen } from '@/screens/chats/chats-screen';
 import { MomentsScreen } from '@/screens/moments/moments-screen';
+import { WalletScreen } from '@/screens/wallet/wallet-screen';
 
 import type { TabRoutes } from './routes';
 
@@ -18,6 +19,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export const tabPaths: Record<keyof TabRoutes, string> = {
   Chats: 'chats',
   Moments: 'moments',
+  Wallet: 'wallet',
   Me: 'me',
 };
 
@@ -43,6 +45,11 @@ export function PhoneTabs(): ReactElement {
         name="Moments"
         component={MomentsScreen}
         options={{ title: t('tabs.moments'), tabBarBadge: unreadActivityCount }}
+      />
+      <Tab.Screen
+        name="Wallet"
+        component={WalletScreen}
+        options={{ title: t('tabs.wallet') }}
       />
       <Tab.Screen
         name="Me"

@@ -9,10 +9,12 @@ import type { ChatsRoutes } from './areas/chats';
 import type { DevicesRoutes } from './areas/devices';
 import type { FriendsRoutes } from './areas/friends';
 import type { MomentsRoutes } from './areas/moments';
+import type { WalletRoutes } from './areas/wallet';
 
 export type TabRoutes = {
   Chats: undefined;
   Moments: undefined;
+  Wallet: undefined;
   Me: undefined;
 };
 
@@ -25,7 +27,8 @@ export type RootRoutes = {
   DevicesRoutes &
   FriendsRoutes &
   MomentsRoutes &
-  PasswordResetRoutes;
+  PasswordResetRoutes &
+  WalletRoutes;
 
 export interface ScreenProps<Name extends keyof RootRoutes> {
   route: RouteProp<RootRoutes, Name>;

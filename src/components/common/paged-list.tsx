@@ -13,12 +13,14 @@ import { QueryState } from './query-state';
 interface Props<Item> {
   query: PagedQuery<Item>;
   getKey(item: Item): string;
-  renderRow(item: Item): ReactElement | null;
+  renderRow(item: Item, index: number): ReactElement | null;
   emptyState: ReactElement;
   /** Scrolls with the rows, and stays above the empty, loading and error states. */
   header?: ReactElement | null;
   skeleton?: ReactElement;
   columnCount?: number;
+  /** Replaces the refetch of `query` on pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualized list with every query state, pull to refresh and loading on scroll. */
@@ -30,8 +32,9 @@ export function PagedList<Item>({
   header,
   skeleton = <ListSkeleton />,
   columnCount,
+  onRefresh = query.refetch,
 }: Props<Item>): ReactElement {
-  const refreshProps = useRefreshProps(query.refetch);
+  const refreshProps = useRefreshProps(onRefresh);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -44,7 +47,7 @@ export function PagedList<Item>({
       data={query.data}
       numColumns={columnCount}
       keyExtractor={getKey}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <QueryState query={query} skeleton={skeleton}>

@@ -12,6 +12,8 @@ interface Props {
   /** Names the consequence of confirming. */
   description: string;
   confirmLabel: string;
+  /** For a sheet whose own action is a cancellation. */
+  cancelLabel?: string;
   /** The caller closes the sheet when the action has succeeded. */
   onConfirm: () => void;
   destructive?: boolean;
@@ -22,6 +24,7 @@ interface Props {
 
 export function ConfirmSheet({
   confirmLabel,
+  cancelLabel,
   onConfirm,
   destructive = false,
   loading,
@@ -44,7 +47,7 @@ export function ConfirmSheet({
           />
           <Button
             variant="text"
-            label={t('common.cancel')}
+            label={cancelLabel ?? t('common.cancel')}
             disabled={loading}
             onPress={sheetProps.onClose}
           />

@@ -9,10 +9,15 @@ import { Text } from './text';
 interface Props {
   error?: string;
   hint?: string;
+  centered?: boolean;
 }
 
 /** The line under an input: its error, or else its hint. */
-export function FieldMessage({ error, hint }: Props): ReactElement | null {
+export function FieldMessage({
+  error,
+  hint,
+  centered = false,
+}: Props): ReactElement | null {
   useEffect(() => {
     if (error) {
       AccessibilityInfo.announceForAccessibility(error);
@@ -21,7 +26,7 @@ export function FieldMessage({ error, hint }: Props): ReactElement | null {
 
   if (error) {
     return (
-      <View style={styles.error}>
+      <View style={[styles.error, centered && styles.centered]}>
         <Icon name="alert-circle" size={18} color="danger" />
         <Text role="alert" variant="small" color="danger" style={styles.text}>
           {error}
@@ -31,7 +36,11 @@ export function FieldMessage({ error, hint }: Props): ReactElement | null {
   }
 
   return hint ? (
-    <Text variant="small" color="textSecondary">
+    <Text
+      variant="small"
+      color="textSecondary"
+      align={centered ? 'center' : undefined}
+    >
       {hint}
     </Text>
   ) : null;
@@ -39,5 +48,6 @@ export function FieldMessage({ error, hint }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: spacing.xs },
-  text: { flex: 1 },
+  centered: { justifyContent: 'center' },
+  text: { flexShrink: 1 },
 });

@@ -48,6 +48,22 @@ export const errors = {
   staged_file_missing: 'This file is no longer on this device. Add it again.',
   audience_version_conflict:
     'The audience was changed on another device. Check it and save again.',
+  recipient_limit_exceeded:
+    "This person can't receive that amount right now. Try a smaller one, or ask them to check their wallet.",
+  self_transfer: "You can't send money to yourself. Choose someone else.",
+  idempotency_conflict:
+    'Your earlier attempt already went through, so this one was not sent. Check it before you repeat it.',
+  payment_method_unavailable:
+    'That payment method was removed. Choose another one.',
+  payment_method_declined:
+    'The bank declined these details. Check them, or use another card or account.',
+  payment_method_limit_reached:
+    'You can keep up to 10 payment methods. Remove one first.',
+  gateway_unavailable: "We couldn't reach the bank. Try again in a moment.",
+  split_shares_mismatch:
+    "The shares don't add up to the total. Adjust them and try again.",
+  split_not_open: 'This split was already settled or cancelled.',
+  share_not_open: 'This share was already paid or declined.',
   user_blocked: 'You blocked this person. Unblock them first.',
   user_unavailable: "This person isn't available.",
   not_friends: "Someone you chose isn't your friend anymore.",

@@ -11,9 +11,12 @@ import { errors } from './errors';
 import { friends } from './friends';
 import { media } from './media';
 import { moments } from './moments';
+import { paymentMethods } from './payment-methods';
 import { privacy } from './privacy';
 import { scanner } from './scanner';
+import { splitBills } from './split-bills';
 import { tabs } from './tabs';
+import { wallet } from './wallet';
 
 export const en = {
   account,
@@ -29,9 +32,12 @@ export const en = {
   friends,
   media,
   moments,
+  paymentMethods,
   privacy,
   scanner,
+  splitBills,
   tabs,
+  wallet,
 };
 
 export type Catalog = typeof en;

@@ -50,6 +50,22 @@ export const errors: Catalog['errors'] = {
     'Este arquivo não está mais neste aparelho. Adicione de novo.',
   audience_version_conflict:
     'O público foi alterado em outro aparelho. Confira e salve de novo.',
+  recipient_limit_exceeded:
+    'Esta pessoa não pode receber esse valor agora. Tente um valor menor ou peça para ela conferir a carteira.',
+  self_transfer: 'Não dá para enviar dinheiro para você. Escolha outra pessoa.',
+  idempotency_conflict:
+    'A tentativa anterior já foi concluída, então esta não foi enviada. Confira antes de repetir.',
+  payment_method_unavailable:
+    'Essa forma de pagamento foi removida. Escolha outra.',
+  payment_method_declined:
+    'O banco recusou estes dados. Confira ou use outro cartão ou conta.',
+  payment_method_limit_reached:
+    'Você pode ter até 10 formas de pagamento. Remova uma antes.',
+  gateway_unavailable:
+    'Não conseguimos falar com o banco. Tente de novo em instantes.',
+  split_shares_mismatch: 'As partes não somam o total. Ajuste e tente de novo.',
+  split_not_open: 'Esta conta já foi quitada ou cancelada.',
+  share_not_open: 'Esta parte já foi paga ou recusada.',
   user_blocked: 'Você bloqueou esta pessoa. Desbloqueie primeiro.',
   user_unavailable: 'Esta pessoa não está disponível.',
   not_friends: 'Alguém que você escolheu não está mais entre seus amigos.',

@@ -13,9 +13,12 @@ import { errors } from './errors';
 import { friends } from './friends';
 import { media } from './media';
 import { moments } from './moments';
+import { paymentMethods } from './payment-methods';
 import { privacy } from './privacy';
 import { scanner } from './scanner';
+import { splitBills } from './split-bills';
 import { tabs } from './tabs';
+import { wallet } from './wallet';
 
 export const ptBR: Catalog = {
   account,
@@ -31,7 +34,10 @@ export const ptBR: Catalog = {
   friends,
   media,
   moments,
+  paymentMethods,
   privacy,
   scanner,
+  splitBills,
   tabs,
+  wallet,
 };

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { ComponentType } from 'react';
 
 import { useFriendSummary } from '@/hooks/friends/use-friend-summary';
@@ -11,16 +12,19 @@ import {
   EmptyChatDetail,
 } from '@/screens/desktop/chat-panes';
 import { EmptyAccountDetail } from '@/screens/desktop/empty-account-detail';
+import { EmptyWalletDetail } from '@/screens/desktop/empty-wallet-detail';
 import {
   DesktopMomentFeed,
   EmptyMomentDetail,
 } from '@/screens/desktop/moment-panes';
+import { WalletScreen } from '@/screens/wallet/wallet-screen';
 
 import { accountScreens } from '../areas/account';
 import { chatsScreens } from '../areas/chats';
 import { devicesScreens } from '../areas/devices';
 import { friendsScreens } from '../areas/friends';
 import { momentsScreens } from '../areas/moments';
+import { walletScreens } from '../areas/wallet';
 import type { RootRoutes, TabRoutes } from '../routes';
 import type { ScreenDefinitions } from '../screen-definitions';
 
@@ -66,6 +70,14 @@ export const desktopSections: DesktopSection[] = [
     emptyDetail: EmptyMomentDetail,
     screens: momentsScreens,
     useBadgeCount: useUnreadActivityCount,
+  },
+  {
+    name: 'Wallet',
+    path: 'wallet',
+    titleKey: 'tabs.wallet',
+    list: WalletScreen,
+    emptyDetail: EmptyWalletDetail,
+    screens: omit(walletScreens, ['ScanPaymentCode']),
   },
   {
     name: 'Me',

@@ -17,6 +17,10 @@ import {
   type PushRegistration,
   startPushRegistration,
 } from '@/services/push/push-registration';
+import {
+  startWallet,
+  type WalletService,
+} from '@/services/wallet/wallet-service';
 
 import type { AccountContext } from './account-context';
 
@@ -26,6 +30,7 @@ export interface AccountServices extends AccountContext {
   messaging: Messaging;
   moments: MomentService;
   push: PushRegistration;
+  wallet: WalletService;
 }
 
 /**
@@ -41,6 +46,7 @@ export async function startAccountServices(
   const moments = await startMoments(context, media);
   startHistoryTransferUpdates(context, messaging);
   const push = startPushRegistration(context);
+  const wallet = await startWallet(context);
 
   return {
     ...context,
@@ -49,5 +55,6 @@ export async function startAccountServices(
     messaging,
     moments,
     push,
+    wallet,
   };
 }

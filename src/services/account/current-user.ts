@@ -13,3 +13,10 @@ export function setCurrentUser(
 ): void {
   setPersistedQueryData(queryClient, currentUserQueryKey, user);
 }
+
+export function toUserSummary(user: CurrentUser): Schemas['UserSummary'] {
+  const { id, username, displayName, avatarUrl } = user;
+  const isVerified = user.verificationStatus === 'verified';
+
+  return { id, username, displayName, avatarUrl, isVerified };
+}

@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Schemas } from '@/services/api/types';
 import { foldText } from '@/utils/fold-text';
+import { getDigits } from '@/utils/get-digits';
 
 import type { ContactMatch } from './contact-matches';
 
@@ -19,10 +20,6 @@ export interface PeopleSources {
   /** Peers of direct chats who are not friends. */
   recentUsers: User[];
   friends: User[];
-}
-
-function getDigits(text: string): string {
-  return text.replace(/\D/g, '');
 }
 
 function matchesQuery({ user, contact }: Person, query: string): boolean {

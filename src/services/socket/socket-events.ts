@@ -9,6 +9,8 @@ export type ServerEvents = {
   'message:status': Schemas['MessageStatusChanged'];
   'presence:changed': Schemas['Presence'];
   'devices:changed': Schemas['DevicesChanged'];
+  'split:changed': Schemas['SplitBillChanged'];
+  'wallet:changed': Schemas['WalletChanged'];
   'friends:changed': Schemas['FriendsChanged'];
   'moment:activity': Schemas['MomentActivityChanged'];
   'moment:created': Schemas['MomentCreated'];

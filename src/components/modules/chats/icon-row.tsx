@@ -11,12 +11,23 @@ interface Props {
   icon: IconName;
   title: string;
   onPress: () => void;
+  disabled?: boolean;
 }
 
 /** An action that lines up with the user rows below it. */
-export function IconRow({ icon, title, onPress }: Props): ReactElement {
+export function IconRow({
+  icon,
+  title,
+  onPress,
+  disabled = false,
+}: Props): ReactElement {
   return (
-    <Pressable feedback="highlight" onPress={onPress} style={styles.row}>
+    <Pressable
+      feedback="highlight"
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.row, disabled && styles.disabled]}
+    >
       <IconCircle icon={icon} tone="primary" />
       <Text variant="label" color="primaryText" style={styles.title}>
         {title}
@@ -34,4 +45,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   title: { flex: 1 },
+  disabled: { opacity: 0.4 },
 });

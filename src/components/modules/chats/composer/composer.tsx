@@ -9,6 +9,7 @@ import { Platform, View } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
 import { DiscardGuard } from '@/components/common/discard-guard';
+import { SendMoneyButton } from '@/components/modules/wallet/cards/send-money-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextInput, type TextInputHandle } from '@/components/ui/text-input';
 import { sizes, spacing } from '@/config/theme';
@@ -103,6 +104,7 @@ export function Composer({ conversationId, onSent, ref }: Props): ReactElement {
             onChangeText={composer.changeText}
             style={styles.input}
           />
+          <SendMoneyButton conversationId={conversationId} />
         </View>
         <IconButton
           variant="primary"

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getMoneyReference } from '@/components/modules/wallet/cards/money-card';
+import { MoneyPreview } from '@/components/modules/wallet/cards/money-preview';
 import { Icon } from '@/components/ui/icon';
 import type { ChatMessage } from '@/services/messaging/view-models';
 
@@ -30,6 +32,18 @@ export function MessagePreview({
       <PreviewText color={color}>
         <SystemEntryText message={message} reference={body.reference} />
       </PreviewText>
+    );
+  }
+
+  const moneyReference = getMoneyReference(body);
+
+  if (moneyReference) {
+    return (
+      <MoneyPreview
+        reference={moneyReference}
+        isOwn={message.isOwn}
+        color={color}
+      />
     );
   }
 

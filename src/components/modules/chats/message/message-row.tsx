@@ -2,6 +2,10 @@ import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/avatar';
+import {
+  getMoneyReference,
+  MoneyCard,
+} from '@/components/modules/wallet/cards/money-card';
 import { spacing } from '@/config/theme';
 import { useHover } from '@/hooks/desktop/use-hover';
 import { createStyles } from '@/hooks/use-theme';
@@ -43,6 +47,7 @@ export function MessageRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const { sender, isOwn, reactions, failure } = message;
+  const moneyReference = getMoneyReference(message.body);
   const hasSender = isInGroup && !isOwn;
   const { canRespond } = getMessageCapabilities(message, canSend);
   const { canHover, isHovered, hoverProps } = useHover();
@@ -88,12 +93,16 @@ export function MessageRow({
               message.body.type === 'media' && styles.mediaColumn,
             ]}
           >
-            <MessageBubble
-              message={message}
-              isFirstInGroup={isFirstInGroup}
-              hasSenderName={hasSender && isFirstInGroup}
-              handlers={handlers}
-            />
+            {moneyReference ? (
+              <MoneyCard message={message} reference={moneyReference} />
+            ) : (
+              <MessageBubble
+                message={message}
+                isFirstInGroup={isFirstInGroup}
+                hasSenderName={hasSender && isFirstInGroup}
+                handlers={handlers}
+              />
+            )}
             {canHover && hasMessageActions(message) && (
               <MessageHoverActions
                 message={message}

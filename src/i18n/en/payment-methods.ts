@@ -1,0 +1,53 @@
+export const paymentMethods = {
+  title: 'Payment methods',
+  name: '{{label}} ending {{last4}}',
+  default: 'Default',
+  makeDefault: 'Make default',
+  removeTitle: 'Remove {{name}}?',
+  removeDescription:
+    "You won't be able to pay with it. Refunds for past purchases still reach it.",
+  emptyTitle: 'No cards or accounts yet',
+  emptyDescription:
+    'Link a card to add money and shop, or a bank account to withdraw too.',
+  privacy: 'Ciranda keeps only the last four digits, never the full number.',
+  card: {
+    kind: 'Card',
+    default: 'Default card',
+    add: 'Add card',
+    save: 'Save card',
+    added: 'Card added',
+    holderName: 'Name on card',
+  },
+  bank_account: {
+    kind: 'Bank account',
+    default: 'Default bank account',
+    add: 'Add bank account',
+    save: 'Save account',
+    added: 'Bank account added',
+    holderName: 'Account holder',
+  },
+  holderNameRequired: "Enter the holder's name.",
+  number: 'Card number',
+  numberError: {
+    invalid: "That card number isn't right. Check the digits.",
+    unsupported: "We don't take this brand. Try a Visa, Mastercard or Elo.",
+  },
+  expiry: 'Expiry',
+  expiryPlaceholder: 'MM/YY',
+  expiryError: {
+    invalid: 'Enter the month and year.',
+    expired: 'This card has expired.',
+  },
+  securityCode: 'CVV',
+  securityCodeError: 'Enter the {{count}} digits.',
+  bank: 'Bank',
+  chooseBank: 'Choose a bank',
+  bankHint: "If yours isn't listed, type its 3-digit code.",
+  otherBank: 'Bank {{code}}',
+  bankRequired: 'Choose your bank.',
+  branch: 'Branch',
+  branchError: 'Enter up to 4 digits, like 0001 or 1234-5.',
+  accountNumber: 'Account with check digit',
+  accountNumberError:
+    'Enter the number and its check digit, like 12345-6 or 12345-X.',
+};

@@ -1,0 +1,3 @@
+export function getDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}

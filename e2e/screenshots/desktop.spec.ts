@@ -15,7 +15,10 @@ for (const width of [800, 1280, 1920]) {
     const { page } = await openDesktop(seededUsers.ana, { width });
 
     await openChat(page, 'Bruno Lima');
-    await page.getByRole('listitem').last().hover();
+    await page
+      .getByRole('button', { name: t('desktop.hover.reply') })
+      .last()
+      .focus();
     await captureScreen(page, `desktop/chat-${width}`);
 
     await page.getByRole('tab', { name: t('tabs.moments') }).click();

@@ -1,3 +1,5 @@
+import { StackActions } from '@react-navigation/native';
+
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 
 /** Returns a function that opens a conversation directly above the tabs, so that Back leads to them. */
@@ -5,7 +7,8 @@ export function useOpenChat(): (conversationId: string) => void {
   const navigation = useAppNavigation();
 
   return (conversationId) => {
-    navigation.popTo('Tabs', { screen: 'Chats' });
+    // Outside a screen, as for a notification, `navigation` has no `popTo`.
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Chats' }));
     navigation.navigate('Conversation', { conversationId });
   };
 }

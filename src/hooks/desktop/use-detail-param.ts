@@ -6,10 +6,15 @@ export const DetailRouteContext = createContext<Route<string> | undefined>(
   undefined,
 );
 
+/** Returns undefined while no detail is open, and on a phone. */
+export function useDetailRoute(): Route<string> | undefined {
+  return useContext(DetailRouteContext);
+}
+
 /** Returns a text parameter of the open detail, with which a list marks its selected row. */
 export function useDetailParam(name: string): string | undefined {
   const params: Record<string, unknown> = {
-    ...useContext(DetailRouteContext)?.params,
+    ...useDetailRoute()?.params,
   };
   const value = params[name];
 

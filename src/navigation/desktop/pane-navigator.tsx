@@ -36,7 +36,11 @@ function PaneNavigator(props: NativeStackNavigatorProps): ReactNode {
   const isFullScreen =
     details.at(-1)?.options.presentation === 'fullScreenModal';
 
-  useShortcut('close', navigation.goBack, details.length > 0 && !isFullScreen);
+  useShortcut(
+    'close',
+    () => navigation.pop(),
+    details.length > 0 && !isFullScreen,
+  );
 
   if (root?.route.name !== 'Tabs') {
     return render(root?.render());

@@ -38,22 +38,38 @@ function keepNewestDetail(state: PaneState): PaneState {
   return { ...state, routes, index: routes.length - 1 };
 }
 
-/** React Navigation adds a browser history entry only when `state.history` grows. */
+function withHistory(state: PaneState): PaneState {
+  return state.history ? state : { ...state, history: [] };
+}
+
+/** React Navigation adds a browser history entry whenever `state.history` grows. */
 function recordVisit(previousState: PaneState, state: PaneState): PaneState {
-  const previousRoute = previousState.routes[previousState.index];
+  const { routes, index, history = [] } = previousState;
   const route = state.routes[state.index];
   const isSameScreen =
-    route?.key === previousRoute?.key &&
-    isEqual(route?.params, previousRoute?.params);
-  const history =
-    previousState.history ?? previousState.routes.map(({ key }) => key);
+    route?.key === routes[index]?.key &&
+    isEqual(route?.params, routes[index]?.params);
 
-  return isSameScreen ? state : { ...state, history: [...history, route?.key] };
+  return isSameScreen ? state : { ...state, history: [...history, routes] };
+}
+
+function restoreLastVisit(state: PaneState): PaneState | null {
+  const routes = state.history?.at(-1);
+  if (!Array.isArray(routes)) {
+    return null;
+  }
+
+  return {
+    ...state,
+    routes,
+    index: routes.length - 1,
+    history: state.history?.slice(0, -1),
+  };
 }
 
 /**
  * A stack whose first route is the list pane. A screen that the list opens replaces the
- * detail pane, and the browser's Back returns to whatever was showing before.
+ * detail pane. `state.history` holds the earlier stacks, to which the browser's Back returns.
  */
 export function createPaneRouter(
   options: StackRouterOptions,
@@ -62,7 +78,24 @@ export function createPaneRouter(
 
   return {
     ...stackRouter,
+    getInitialState: (config) =>
+      withHistory(stackRouter.getInitialState(config)),
+    getRehydratedState: (state, config) =>
+      withHistory(stackRouter.getRehydratedState(state, config)),
+    // The route names change with the session.
+    getStateForRouteNamesChange: (state, config) => ({
+      ...stackRouter.getStateForRouteNamesChange(state, config),
+      history: [],
+    }),
+
     getStateForAction(state, action, config) {
+      // A screen's own Back has a source, and closes that screen.
+      const isBrowserBack = action.type === 'GO_BACK' && !action.source;
+      const lastVisit = isBrowserBack && restoreLastVisit(state);
+      if (lastVisit) {
+        return lastVisit;
+      }
+
       const result = stackRouter.getStateForAction(state, action, config);
       if (
         result?.stale !== false ||

@@ -11,8 +11,8 @@ import { createStyles } from '@/hooks/use-theme';
 import type { KeyCombination } from '@/platform/desktop-window';
 
 const KEY_LABELS: Record<string, string> = {
-  arrowup: '↑',
-  arrowdown: '↓',
+  arrowup: '▲',
+  arrowdown: '▼',
   enter: 'Enter',
   escape: 'Esc',
 };
@@ -50,7 +50,7 @@ export function ShortcutsSheet(sheetProps: Props): ReactElement {
           <Text style={styles.name}>{t(`desktop.shortcuts.${name}`)}</Text>
           {listKeyLabels(SHORTCUTS[name], isMacOs).map((label) => (
             <View key={label} style={styles.key}>
-              <Text variant="caption" weight="bold" align="center">
+              <Text variant="small" weight="bold" align="center">
                 {label}
               </Text>
             </View>

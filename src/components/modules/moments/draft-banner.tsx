@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/common/banner';
 import { spacing } from '@/config/theme';
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
+import { useDetailRoute } from '@/hooks/desktop/use-detail-param';
 import { useDraftState } from '@/hooks/moments/use-moment-draft';
 import {
   hasDraftContent,
@@ -16,8 +17,9 @@ export function DraftBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const state = useDraftState();
+  const isBesideComposer = useDetailRoute()?.name === 'NewMoment';
 
-  if (!hasDraftContent(state)) {
+  if (!hasDraftContent(state) || isBesideComposer) {
     return null;
   }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { spacing } from '@/config/theme';
+import { useDesktopWindow } from '@/hooks/desktop/use-desktop-window';
 import { useChat } from '@/hooks/messaging/use-chat';
 import { useIsOnline } from '@/hooks/use-is-online';
 
@@ -33,11 +34,13 @@ export function ConversationPane({
   const { t } = useTranslation();
   const chatState = useChat(conversationId);
   const isOnline = useIsOnline();
+  // The desktop's list pane already shows the offline banner.
+  const isPhone = useDesktopWindow() === null;
 
   return (
     <View style={styles.pane}>
       <ConversationHeader chat={chatState.chat} onBack={onBack} />
-      {!isOnline && (
+      {!isOnline && isPhone && (
         <View style={styles.banner}>
           <OfflineBanner message={t('chats.offline')} />
         </View>

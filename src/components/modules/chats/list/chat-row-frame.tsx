@@ -47,6 +47,7 @@ export function ChatRowFrame({
             variant="caption"
             weight={isUnread ? 'bold' : 'semibold'}
             color={isUnread ? 'primaryText' : 'textSecondary'}
+            style={styles.timestamp}
           >
             {formatListTimestamp(timestamp)}
           </Text>
@@ -74,6 +75,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  timestamp: { flexShrink: 0 },
   detailLine: {
     minHeight: 22,
     flexDirection: 'row',

@@ -157,6 +157,19 @@ test("a message's hover action starts a reply", async ({
   await expect(getMessage(page, 'Resposta')).toContainText('Mensagem antiga');
 });
 
+test("the mouse selects a message's text", async ({
+  ana,
+  chatId,
+  openDesktop,
+}) => {
+  const { page } = await openDesktop(ana, { path: `chats/${chatId}` });
+  const text = getMessage(page, 'Mensagem antiga').getByText('Mensagem antiga');
+
+  await text.dblclick({ position: { x: 30, y: 12 } });
+
+  expect(await page.evaluate(() => String(getSelection()))).toBe('Mensagem');
+});
+
 test('a pasted photo and a dropped video are sent', async ({
   ana,
   chatId,

@@ -18,22 +18,20 @@ const STARTING_BALANCE_CENTS = 50_000;
 /** The dev gateway declines an amount that ends in 651. */
 const DECLINED_AMOUNT_CENTS = 7651;
 
-async function seedSplitBills(accounts: SeedAccounts): Promise<void> {
-  const { ana, bruno, carla, diego, marina } = accounts;
-
-  const pizzaId = await splitEqually(marina, [ana, diego], 10_000, 'Pizza');
-  await paySplitShare(ana, pizzaId);
-  await paySplitShare(diego, pizzaId);
-  await markChatRead(ana, await openDirectChat(ana, marina));
+/** Puts an open request, a partly paid split and a payment at the end of Ana's chats. */
+export async function seedPaymentCards(accounts: SeedAccounts): Promise<void> {
+  const { ana, bruno, carla, diego } = accounts;
 
   await splitEqually(carla, [ana, bruno], 54_000, 'Casa em Ubatuba');
   await markChatRead(ana, await openDirectChat(ana, carla));
 
   const lunchId = await splitEqually(ana, [bruno, diego], 10_000, 'Almoço');
   await paySplitShare(diego, lunchId);
+
+  await transferMoney(bruno, ana, 4800, 'Pelos ingressos');
 }
 
-/** Funds everyone but Pedro. Ana also has three payment methods, activity and three splits. */
+/** Funds everyone but Pedro. Ana also has three payment methods and some activity. */
 export async function seedWallet(accounts: SeedAccounts): Promise<void> {
   const { ana, bruno, carla, diego, joana, lucia, marina, rafael } = accounts;
 
@@ -53,6 +51,8 @@ export async function seedWallet(accounts: SeedAccounts): Promise<void> {
   });
 
   await transferMoney(ana, rafael, 8650, 'Ingresso do festival');
-  await seedSplitBills(accounts);
-  await transferMoney(bruno, ana, 4800, 'Pelos ingressos');
+
+  const pizzaId = await splitEqually(marina, [ana, diego], 10_000, 'Pizza');
+  await paySplitShare(ana, pizzaId);
+  await paySplitShare(diego, pizzaId);
 }

@@ -20,6 +20,10 @@ const GROUPED_PATTERN =
 /** `1.000` or `1,000`: a thousand, or one with three decimals. */
 const AMBIGUOUS_PATTERN = /^\d{1,3}[.,]\d{3}$/;
 
+export function getCurrencyPrefix(locale: Locale): string {
+  return FORMATS[locale].prefix;
+}
+
 export function stripCurrencySymbol(text: string): string {
   return text.replace(/^\s*R\$\s*/i, '');
 }

@@ -31,10 +31,6 @@ export function useRefusalNotice(
 
   const availableCents = error.details.availableCents ?? 0;
   const amount = formatMoney(availableCents);
-  const viewActivityStep = {
-    label: t('wallet.refusal.viewActivity'),
-    onPress: () => navigation.popTo('Tabs', { screen: 'Wallet' }),
-  };
 
   switch (error.code) {
     case 'insufficient_funds':
@@ -64,7 +60,14 @@ export function useRefusalNotice(
         },
       };
     case 'idempotency_conflict':
-      return { message, tone: 'warning', nextStep: viewActivityStep };
+      return {
+        message,
+        tone: 'warning',
+        nextStep: {
+          label: t('wallet.refusal.viewActivity'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Wallet' }),
+        },
+      };
     default:
       return error.isTransient && error.code !== 'rate_limited'
         ? { message: t('wallet.refusal.unconfirmed'), tone: 'warning' }

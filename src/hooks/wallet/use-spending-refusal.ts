@@ -1,4 +1,4 @@
-import type { ApiError } from '@/services/api/api-error';
+import { type ApiError, isTransientError } from '@/services/api/api-error';
 import { findSpendingRefusal } from '@/services/wallet/refusals';
 
 import type { PaymentConfirmation } from './use-payment-confirmation';
@@ -7,11 +7,13 @@ import { useWallet } from './use-wallet';
 /** Checks `amountCents` against the balance and the daily limit while the form is being edited. */
 export function useSpendingRefusal(
   amountCents: number,
-  { isOpen, isPending, isSuccess }: PaymentConfirmation,
+  { isOpen, isPending, isSuccess, error }: PaymentConfirmation,
 ): ApiError | null {
   const { data: wallet } = useWallet();
-  // From the confirmation on, the balance may already include this payment.
-  const isEditing = !isOpen && !isPending && !isSuccess;
+  // The balance may already include such a payment, so only the server can judge it.
+  const mayBeApplied = isPending || isSuccess || isTransientError(error);
 
-  return isEditing ? findSpendingRefusal(wallet, amountCents) : null;
+  return isOpen || mayBeApplied
+    ? null
+    : findSpendingRefusal(wallet, amountCents);
 }

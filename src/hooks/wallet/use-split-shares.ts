@@ -60,13 +60,12 @@ export function useSplitShares(totalCents: number, users: User[]): SplitShares {
       differenceCents === 0 &&
       shares.every(({ error }) => error === undefined),
     changeMode(nextMode) {
-      const entries = shares.map(({ user, amountCents, text }) => [
-        user.id,
-        amountCents > 0 ? text : '',
-      ]);
-
       // A custom split starts from the equal shares.
-      setTextsByUserId(Object.fromEntries(entries));
+      if (mode === 'equal' && totalCents > 0) {
+        setTextsByUserId(
+          Object.fromEntries(shares.map(({ user, text }) => [user.id, text])),
+        );
+      }
       setMode(nextMode);
     },
     changeShareText: (userId, text) =>

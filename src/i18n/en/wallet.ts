@@ -11,7 +11,7 @@ export const wallet = {
   verify: 'Verify',
   refusedIncomingPayment:
     'A payment to you was over your monthly limit. Verify your identity to receive more.',
-  offline: "You're offline. Payments are paused until you reconnect.",
+  offline: "You're offline. Reconnect to use your wallet.",
   activity: 'Activity',
   emptyTitle: 'No activity yet',
   emptyDescription: 'Add money to pay friends, split bills and shop.',
@@ -31,6 +31,7 @@ export const wallet = {
   },
   kind: {
     topup: 'Added money',
+    failedTopup: 'Money not added',
     withdrawal: 'Withdrawal',
     transfer: { incoming: 'Transfer received', outgoing: 'Transfer sent' },
     split_payment: { incoming: 'Share received', outgoing: 'Share paid' },

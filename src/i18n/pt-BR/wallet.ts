@@ -13,7 +13,7 @@ export const wallet: Catalog['wallet'] = {
   verify: 'Verificar',
   refusedIncomingPayment:
     'Um pagamento para você passou do seu limite mensal. Verifique sua identidade para receber mais.',
-  offline: 'Sem conexão. Os pagamentos voltam quando você se conectar.',
+  offline: 'Sem conexão. Conecte-se para usar a carteira.',
   activity: 'Extrato',
   emptyTitle: 'Nenhuma movimentação',
   emptyDescription:
@@ -34,6 +34,7 @@ export const wallet: Catalog['wallet'] = {
   },
   kind: {
     topup: 'Depósito',
+    failedTopup: 'Depósito não realizado',
     withdrawal: 'Saque',
     transfer: {
       incoming: 'Transferência recebida',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { UserName } from '@/components/common/user-name';
 import { Avatar } from '@/components/common/avatar';
+import { UserName } from '@/components/common/user-name';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';

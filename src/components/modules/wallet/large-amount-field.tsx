@@ -8,9 +8,10 @@ import type {
   TextInputHandle,
   TextInputProps,
 } from '@/components/ui/text-input';
-import { COMPACT_MAX_FONT_SCALE, fontFamilies, spacing } from '@/config/theme';
+import { COMPACT_MAX_FONT_SCALE, fontFamilies } from '@/config/theme';
 import { formatAmountInput, normalizeAmountInput } from '@/i18n/format-money';
-import { CURRENCY_SYMBOL, stripCurrencySymbol } from '@/utils/money';
+import { getLanguage } from '@/i18n/i18n';
+import { getCurrencyPrefix, stripCurrencySymbol } from '@/utils/money';
 
 import { AutoWidthInput } from './auto-width-input';
 
@@ -67,7 +68,7 @@ export function LargeAmountField({
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={{ fontSize, lineHeight: fontSize * 1.25 }}
         >
-          {CURRENCY_SYMBOL}
+          {getCurrencyPrefix(getLanguage())}
         </Text>
         <AutoWidthInput
           ref={inputRef}
@@ -100,7 +101,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     overflow: 'hidden',
   },
 });

@@ -13,7 +13,15 @@ export const STATUS_TONES: Record<Transaction['status'], Tone> = {
 };
 
 /** Returns the kind of `transaction`, as its viewer sees it. */
-export function getTransactionKind({ type, direction }: Transaction): string {
+export function getTransactionKind({
+  type,
+  direction,
+  status,
+}: Transaction): string {
+  if (type === 'topup' && status === 'failed') {
+    return i18n.t('wallet.kind.failedTopup');
+  }
+
   return type === 'transfer' || type === 'split_payment'
     ? i18n.t(`wallet.kind.${type}.${direction}`)
     : i18n.t(`wallet.kind.${type}`);

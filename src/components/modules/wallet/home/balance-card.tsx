@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '@/config/theme';
+import {
+  brandGradient,
+  COMPACT_MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '@/config/theme';
 import { useAccount } from '@/hooks/app/use-account';
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { createStyles } from '@/hooks/use-theme';
 import { useIsBalanceHidden } from '@/hooks/wallet/use-is-balance-hidden';
 import { useRaiseLimit } from '@/hooks/wallet/use-raise-limit';
 import { formatMoney } from '@/i18n/format-money';
@@ -22,7 +27,6 @@ const MAX_DISPLAY_TEXT_LENGTH = 12;
 
 export function BalanceCard({ wallet }: { wallet: Wallet }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const account = useAccount();
   const navigation = useAppNavigation();
   const raiseLimit = useRaiseLimit();
@@ -115,7 +119,7 @@ export function BalanceCard({ wallet }: { wallet: Wallet }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   // The touch targets of the first and last rows supply most of the vertical padding.
   card: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   row: {
@@ -138,10 +142,10 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.onPrimarySurface,
+    backgroundColor: brandGradient[0],
   },
   progress: { marginTop: spacing.lg, marginBottom: -spacing.xs },
   limit: { flexShrink: 1 },
   link: { textDecorationLine: 'underline' },
   disabled: { opacity: 0.5 },
-}));
+});

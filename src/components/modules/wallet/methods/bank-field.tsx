@@ -22,6 +22,7 @@ import { foldText } from '@/utils/fold-text';
 
 type Bank = Schemas['Bank'];
 
+const BORDER_WIDTH = 2;
 const BANK_CODE_PATTERN = /^\d{3}$/;
 
 function findBank(banks: Bank[], code: string): Bank {
@@ -50,6 +51,7 @@ export function BankField({ name }: { name: string }): ReactElement {
   const [{ value: bankCode }, meta, helpers] = useField<string>(name);
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
+  const error = meta.touched ? meta.error : undefined;
   const label = t('paymentMethods.bank');
   const text = bankCode
     ? findBank(banksQuery.data ?? [], bankCode).name
@@ -69,14 +71,14 @@ export function BankField({ name }: { name: string }): ReactElement {
       <Pressable
         aria-label={`${label}, ${text}`}
         onPress={() => setIsOpen(true)}
-        style={styles.frame}
+        style={[styles.frame, Boolean(error) && styles.invalid]}
       >
         <Text color={bankCode ? 'text' : 'textSecondary'} style={styles.text}>
           {text}
         </Text>
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Pressable>
-      <FieldMessage error={meta.touched ? meta.error : undefined} />
+      <FieldMessage error={error} />
       <Sheet
         visible={isOpen}
         title={t('paymentMethods.chooseBank')}
@@ -110,9 +112,12 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.surface,
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
+  invalid: { borderColor: colors.danger },
   text: { flex: 1 },
 }));

@@ -92,9 +92,15 @@ export function Receipt({ transaction, isRetry }: Props): ReactElement {
         </View>
         <Pill label={t(`wallet.status.${status}`)} tone={tone} />
       </View>
-      {explanation && <Banner tone={tone} message={explanation} />}
+      {explanation && (
+        <Banner
+          tone={tone}
+          icon={status === 'pending' ? 'time-outline' : undefined}
+          message={explanation}
+        />
+      )}
       {isRetry && status !== 'failed' && (
-        <Banner tone="primary" message={t('wallet.receipt.retried')} />
+        <Banner tone="success" message={t('wallet.receipt.retried')} />
       )}
       <DetailList
         user={transaction.counterparty}

@@ -6,15 +6,16 @@ import { seedFriends } from './friends';
 import { seedMoments } from './moments';
 import type { SeedAccounts } from './seed-accounts';
 import { createTestUser, type TestUser } from './test-user';
-import { seedWallet } from './wallet';
+import { seedPaymentCards, seedWallet } from './wallet';
 
 export type SeededUsers = Record<TestLoginId, TestUser>;
 
 /** In order: a step may use what an earlier one created. */
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedFriends,
-  seedChats,
   seedWallet,
+  seedChats,
+  seedPaymentCards,
   seedMoments,
 ];
 

@@ -37,7 +37,7 @@ it('opens the receipt from a payment card', async () => {
   const { renderChat } = await receiveCard('payment');
   await renderChat();
 
-  await pressButton(/Bruno sent you.*R\$40.00.*Tickets/);
+  await pressButton('Tickets · Completed');
 
   expect(await screen.findByText('Transfer received')).toBeVisible();
 });

@@ -16,7 +16,10 @@ export interface WebServer {
 export async function startWebServer(): Promise<WebServer> {
   const port = await findFreePort();
   const directory = path.join(ROOT_DIRECTORY, 'dist/dev');
-  const server = createServer(sirv(directory, { single: true }));
+  // By default, a path that ends in a username such as `ana.souza` would count as a file.
+  const server = createServer(
+    sirv(directory, { single: true, ignores: false }),
+  );
   await once(server.listen(port, '127.0.0.1'), 'listening');
 
   return { url: `http://127.0.0.1:${port}`, stop: () => server.close() };

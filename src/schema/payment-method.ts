@@ -9,7 +9,7 @@ import {
 } from '@/utils/card';
 import { getDigits } from '@/utils/get-digits';
 
-const MAX_HOLDER_NAME_LENGTH = 60;
+const MAX_HOLDER_NAME_LENGTH = 100;
 
 /** Removes the spaces, dots and dashes of a printed account number. */
 export function normalizeAccountNumber(text: string): string {

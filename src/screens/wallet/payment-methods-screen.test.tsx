@@ -121,7 +121,11 @@ it('changes the default method', async () => {
 
   await pressButton('Make default');
 
-  await waitFor(() => expect(screen.getByRole('button', { name: /Elo/ })).toHaveTextContent(/Default/));
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /Elo/ })).toHaveTextContent(
+      /Default/,
+    ),
+  );
 });
 
 it('removes a method after a confirmation', async () => {

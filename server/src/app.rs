@@ -26,6 +26,7 @@ pub fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::messages::create_router())
         .merge(crate::presence::create_router())
         .merge(crate::wallet::create_router())
+        .merge(crate::stores::create_router())
 }
 
 /// Returns the handlers of the socket events that clients send.
@@ -113,6 +114,14 @@ pub fn create_job_registry() -> JobRegistry {
         "reconcile_transactions",
         "*/5 * * * * *",
         crate::wallet::reconcile_transactions,
+    );
+
+    jobs.add::<crate::stores::OrderPushJob>();
+    jobs.add::<crate::stores::StorePushJob>();
+    jobs.add_periodic(
+        "advance_due_orders",
+        "0 * * * * *",
+        crate::stores::advance_due_orders,
     );
 
     jobs

@@ -34,6 +34,7 @@ pub mod review;
 pub mod secret;
 pub mod server;
 pub mod state;
+pub mod stores;
 pub mod users;
 pub mod validation;
 pub mod verification;

@@ -37,6 +37,8 @@ use crate::app::create_api_router;
         crate::messages::ConversationRead,
         crate::wallet::WalletChanged,
         crate::wallet::SplitBillChanged,
+        crate::stores::StoreChanged,
+        crate::stores::OrderChanged,
     ))
 )]
 struct BaseDocument;

@@ -1,5 +1,6 @@
 //! Length checks that every area applies to request fields.
 
+use std::fmt::Display;
 use std::ops::RangeInclusive;
 
 use crate::error::{ApiError, ApiResult};
@@ -74,6 +75,19 @@ pub fn parse_digits(
     }
 
     Ok(digits)
+}
+
+pub fn check_number_range<T: PartialOrd + Display>(
+    field: &'static str,
+    number: T,
+    allowed: RangeInclusive<T>,
+) -> ApiResult<()> {
+    if !allowed.contains(&number) {
+        let requirement = format!("must be {} to {}", allowed.start(), allowed.end());
+        return Err(ApiError::invalid_field(field, requirement));
+    }
+
+    Ok(())
 }
 
 /// Checks the number of items in a list.

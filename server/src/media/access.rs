@@ -10,6 +10,7 @@ use crate::conversations::is_current_member;
 use crate::error::{ApiError, ApiResult};
 use crate::messages::can_read_message;
 use crate::moments::can_view_moment;
+use crate::stores::{can_view_product, can_view_store};
 
 pub(super) async fn get_readable_media(
     db: &PgPool,
@@ -37,5 +38,12 @@ async fn can_read_media(
         (MediaPurpose::ProfilePhoto, Some(_)) => Ok(true),
         (MediaPurpose::GroupPhoto, Some(id)) => is_current_member(db, user_id, id).await,
         (MediaPurpose::MessageAttachment, Some(id)) => can_read_message(db, user_id, id).await,
+        (MediaPurpose::StoreLogo | MediaPurpose::ProductPhoto, _)
+            if media.uploader_id == user_id =>
+        {
+            Ok(true)
+        }
+        (MediaPurpose::StoreLogo, Some(id)) => can_view_store(db, id).await,
+        (MediaPurpose::ProductPhoto, Some(id)) => can_view_product(db, user_id, id).await,
     }
 }

@@ -20,7 +20,7 @@ pub use cleanup::delete_unused_media;
 pub use download::serve_authorized_media;
 pub use profile_photo::replace_profile_photo;
 pub use purpose::MediaPurpose;
-pub use queries::{attach_media, discard_media};
+pub use queries::{attach_media, discard_media, replace_media};
 pub use store::MediaStore;
 
 use crate::state::AppState;

@@ -17,6 +17,8 @@ pub enum MediaPurpose {
     VerificationSelfie,
     VerificationDocument,
     MessageAttachment,
+    StoreLogo,
+    ProductPhoto,
 }
 
 impl MediaPurpose {
@@ -26,12 +28,13 @@ impl MediaPurpose {
             Self::ProfilePhoto | Self::GroupPhoto => &[MediaType::Photo],
             Self::VerificationSelfie => &[MediaType::Photo],
             Self::VerificationDocument => &[MediaType::Photo, MediaType::Pdf],
+            Self::StoreLogo | Self::ProductPhoto => &[MediaType::Photo],
             Self::MessageAttachment => &[MediaType::Encrypted],
         }
     }
 
     pub(super) fn requires_thumbnail(self) -> bool {
-        self == Self::Moment
+        matches!(self, Self::Moment | Self::ProductPhoto)
     }
 
     /// The size limit that applies while the file's type is still unknown.

@@ -125,3 +125,30 @@ pub async fn discard_media(
 
     Ok(())
 }
+
+/// Makes `media_refs` the files of `parent_id`: attaches the new ones and discards the omitted.
+/// Call it in a transaction that has locked the parent.
+pub async fn replace_media(
+    connection: &mut PgConnection,
+    uploader_id: Uuid,
+    purpose: MediaPurpose,
+    parent_id: Uuid,
+    media_refs: &[Uuid],
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
+    // Detaching the files that stay lets `attach_media` give them their new positions.
+    sqlx::query!(
+        "UPDATE media
+         SET parent_id = CASE WHEN id <> ALL($3) THEN parent_id END,
+             discarded_at = CASE WHEN id <> ALL($3) THEN $4::timestamptz END
+         WHERE purpose = $1 AND parent_id = $2 AND discarded_at IS NULL",
+        purpose as MediaPurpose,
+        parent_id,
+        media_refs,
+        now,
+    )
+    .execute(&mut *connection)
+    .await?;
+
+    attach_media(connection, uploader_id, purpose, parent_id, media_refs).await
+}

@@ -15,6 +15,8 @@ pub struct ReviewSummary {
     reviewer: UserSummary,
     verification_count: i64,
     report_count: i64,
+    store_count: i64,
+    refund_count: i64,
 }
 
 #[utoipa::path(get, path = "/review/summary", tag = "review",
@@ -30,7 +32,11 @@ pub async fn get_review_summary(
                    AS "verification_count!",
                (SELECT count(*) FROM reports
                 WHERE decided_at IS NULL AND $1 NOT IN (reporter_id, reported_user_id))
-                   AS "report_count!"
+                   AS "report_count!",
+               (SELECT count(*) FROM stores WHERE status = 'pending' AND owner_id <> $1)
+                   AS "store_count!",
+               (SELECT count(*) FROM refund_requests_in_review WHERE $1 NOT IN (buyer_id, owner_id))
+                   AS "refund_count!"
            FROM users
            WHERE id = $1"#,
         reviewer.user_id,

@@ -5,9 +5,10 @@ use uuid::Uuid;
 use super::locked_wallets::LockedWallets;
 use super::splits::withdraw_from_split_bills;
 use crate::error::{ApiError, ApiResult, ErrorCode, ErrorDetails};
+use crate::stores::leave_marketplace;
 
 /// Closes the wallet of an account that is being deleted, so that nobody can pay it, and removes
-/// its payment methods. Refuses while money remains.
+/// its payment methods and store. Refuses while money or an unsettled order remains.
 ///
 /// Call it in the transaction that deletes the account, before updating the `users` row.
 pub async fn close_wallet(
@@ -19,6 +20,7 @@ pub async fn close_wallet(
 
     let wallets = LockedWallets::acquire(connection, &[user_id], now).await?;
     let balance_cents = wallets.get_open_wallet(user_id)?.balance_cents;
+    leave_marketplace(connection, user_id).await?;
     require_no_pending_transaction(connection, user_id).await?;
     if balance_cents > 0 {
         let message = format!("the wallet still has {balance_cents} cents");

@@ -16,9 +16,10 @@ use super::payment_methods::{PaymentMethodType, require_payment_method};
 use super::transactions::{NewTransaction, TransactionType, insert_transactions};
 use super::{MONEY_REQUEST_LIMIT, WalletChanged};
 use crate::auth::AuthenticatedDevice;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::Json;
 use crate::state::AppState;
+use crate::validation::check_number_range;
 
 const MAX_TOPUP_CENTS: i64 = 2_000_000;
 
@@ -51,10 +52,7 @@ pub async fn create_topup(
     caller: AuthenticatedDevice,
     Json(request): Json<FundingRequest>,
 ) -> ApiResult<(StatusCode, Json<Transaction>)> {
-    if request.amount_cents > MAX_TOPUP_CENTS {
-        let requirement = format!("must be at most {MAX_TOPUP_CENTS} cents");
-        return Err(ApiError::invalid_field("amountCents", requirement));
-    }
+    check_number_range("amountCents", request.amount_cents, 1..=MAX_TOPUP_CENTS)?;
 
     execute_funding(&state, caller.user_id, FundingKind::Topup, &request).await
 }

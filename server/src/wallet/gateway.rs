@@ -11,6 +11,7 @@ use super::transactions::{TransactionType, finish_transaction};
 use crate::jobs::enqueue_job;
 use crate::providers::{GatewayOperation, OperationStatus};
 use crate::state::AppState;
+use crate::stores::apply_gateway_outcome;
 
 /// The gateway's final answer. A timeout is neither.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -33,6 +34,7 @@ pub(super) struct PendingTransaction {
     amount_cents: i64,
     user_id: Uuid,
     provider_ref: String,
+    order_id: Option<Uuid>,
     /// The purchase of the same order, which a refund returns.
     purchase_id: Option<Uuid>,
 }
@@ -64,7 +66,7 @@ pub(super) async fn find_pending_transaction(
     sqlx::query_as!(
         PendingTransaction,
         r#"SELECT pending.id, pending.type AS "transaction_type: TransactionType", amount_cents,
-               method.user_id, method.provider_ref,
+               method.user_id, method.provider_ref, pending.order_id,
                (SELECT id FROM transactions WHERE order_id = pending.order_id AND type = 'purchase')
                    AS purchase_id
            FROM transactions pending
@@ -112,6 +114,11 @@ impl PendingTransaction {
             OperationStatus::Declined => GatewayOutcome::Declined,
             OperationStatus::Pending | OperationStatus::NotFound => return Ok(()),
         };
+
+        if let Some(order_id) = self.order_id {
+            let actor_id = (source == OutcomeSource::Request).then_some(self.user_id);
+            return Ok(apply_gateway_outcome(state, order_id, self.id, outcome, actor_id).await?);
+        }
 
         let mut connection = state.db.begin().await?;
         lock_wallets(&mut connection, &[self.user_id]).await?;

@@ -7,6 +7,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult, ErrorCode, ErrorDetails};
+use crate::validation::check_number_range;
 
 const AMOUNT_RANGE_CENTS: RangeInclusive<i64> = 1..=100_000_000;
 const UNVERIFIED_DAILY_LIMIT_CENTS: i64 = 100_000;
@@ -14,11 +15,7 @@ const VERIFIED_DAILY_LIMIT_CENTS: i64 = 2_000_000;
 const UNVERIFIED_MONTHLY_RECEIVING_LIMIT_CENTS: i64 = 200_000;
 
 pub fn parse_amount(field: &'static str, amount_cents: i64) -> ApiResult<i64> {
-    if !AMOUNT_RANGE_CENTS.contains(&amount_cents) {
-        let (minimum, maximum) = AMOUNT_RANGE_CENTS.into_inner();
-        let requirement = format!("must be {minimum} to {maximum} cents");
-        return Err(ApiError::invalid_field(field, requirement));
-    }
+    check_number_range(field, amount_cents, AMOUNT_RANGE_CENTS)?;
 
     Ok(amount_cents)
 }

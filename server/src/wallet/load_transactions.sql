@@ -15,7 +15,12 @@ SELECT
     find_payment_method_summary(payment_method_id) AS "payment_method: PaymentMethodSummary",
     conversation_id,
     split_bill_id,
-    NULL::transaction_order AS "order: TransactionOrder",
+    (
+        SELECT ROW(orders.id, number, name, '/media/' || logo_ref, discount_cents)::transaction_order
+        FROM orders
+        JOIN stores ON stores.id = store_id
+        WHERE orders.id = transactions.order_id
+    ) AS "order: TransactionOrder",
     created_at,
     finished_at
 FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY request (transaction_id, viewer_id, index)

@@ -32,7 +32,7 @@ pub enum PaymentMethodType {
 #[derive(Serialize, ToSchema, sqlx::Type)]
 #[sqlx(type_name = "payment_method_summary")]
 pub struct PaymentMethodSummary {
-    id: Uuid,
+    pub id: Uuid,
     r#type: PaymentMethodType,
     label: String,
     last4: String,

@@ -66,8 +66,8 @@ impl BatchRequest for PendingTransfer {
 struct TransferBatch {
     wallets: LockedWallets,
     used_keys: UsedKeys,
-    /// The payers who have a block with one of their recipients.
-    blocked_payer_ids: Vec<Uuid>,
+    /// The payers with a recipient who is inactive, or with whom they have a block.
+    restricted_payer_ids: Vec<Uuid>,
     accepted: Vec<NewTransaction>,
     /// The payer and recipient of each accepted transfer.
     accepted_pairs: Vec<(Uuid, Uuid)>,
@@ -84,10 +84,11 @@ impl TransferBatch {
             .iter()
             .map(|transfer| (transfer.payer_id, transfer.recipient_id))
             .unzip();
-        let blocked_payer_ids = sqlx::query_scalar!(
+        let restricted_payer_ids = sqlx::query_scalar!(
             r#"SELECT payer_id AS "payer_id!"
                FROM unnest($1::uuid[], $2::uuid[]) pair (payer_id, recipient_id)
-               WHERE is_blocked_between(payer_id, recipient_id)"#,
+               WHERE is_blocked_between(payer_id, recipient_id)
+                   OR NOT (SELECT is_active FROM users WHERE id = recipient_id)"#,
             &payer_ids,
             &recipient_ids,
         )
@@ -101,7 +102,7 @@ impl TransferBatch {
         Ok(Self {
             wallets,
             used_keys: UsedKeys::load(connection, &requests).await?,
-            blocked_payer_ids,
+            restricted_payer_ids,
             accepted: Vec::new(),
             accepted_pairs: Vec::new(),
         })
@@ -117,7 +118,7 @@ impl TransferBatch {
         if let Some(transaction_id) = self.used_keys.find_transaction_id(&transfer.request)? {
             return Ok(transaction_id);
         }
-        if self.blocked_payer_ids.contains(&transfer.payer_id) {
+        if self.restricted_payer_ids.contains(&transfer.payer_id) {
             require_not_blocked(connection, transfer.payer_id, &[transfer.recipient_id]).await?;
         }
 

@@ -1,7 +1,7 @@
 import type { Catalog } from '@/i18n/en';
 
 export const paymentMethods: Catalog['paymentMethods'] = {
-  title: 'Formas de pagamento',
+  title: 'Cartões e contas',
   name: '{{label}} final {{last4}}',
   default: 'Padrão',
   makeDefault: 'Definir como padrão',

@@ -49,7 +49,7 @@ export const splitBills: Catalog['splitBills'] = {
     title: 'Para que é?',
     equal: 'Partes iguais',
     custom: 'Personalizar',
-    ownShare: 'Já conta como paga',
+    ownShare: 'Já paga',
     remainder: 'Inclui {{amount}} a mais',
     shareOf: 'Parte de {{name}}',
     addPeople: 'Adicionar pessoas',

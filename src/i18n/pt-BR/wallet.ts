@@ -8,7 +8,7 @@ export const wallet: Catalog['wallet'] = {
   hiddenAmount: 'R$ ••••',
   available: 'Saldo disponível: {{amount}}',
   held: '{{amount}} a caminho do seu banco',
-  dailyRemaining: '{{amount}} para enviar hoje',
+  dailyRemaining: '{{amount}} livres hoje',
   raiseLimit: 'Aumentar limite',
   verify: 'Verificar',
   refusedIncomingPayment:
@@ -156,7 +156,7 @@ export const wallet: Catalog['wallet'] = {
   },
   limits: {
     title: 'Seus limites',
-    remaining: 'de {{amount}} disponíveis',
+    remaining: 'disponíveis de {{amount}}',
     daily: 'Limite diário de envio',
     dailyDescription:
       'Inclui transferências, contas divididas, saques e compras. Renova à meia-noite de Brasília.',

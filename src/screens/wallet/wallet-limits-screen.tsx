@@ -34,12 +34,12 @@ function LimitCard({
       <Text role="heading" variant="small" weight="bold" color="textSecondary">
         {label}
       </Text>
-      <Text variant="title">
-        {formatMoney(remainingCents)}{' '}
+      <View>
+        <Text variant="title">{formatMoney(remainingCents)}</Text>
         <Text variant="small" color="textSecondary">
           {t('wallet.limits.remaining', { amount: formatMoney(limitCents) })}
         </Text>
-      </Text>
+      </View>
       <ProgressBar label={label} progress={1 - remainingCents / limitCents} />
       <Text variant="small" color="textSecondary">
         {t(`wallet.limits.${period}Description`)}

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import { App } from '@/app';
-import { createStyles } from '@/hooks/use-theme';
+import { darkTheme, lightTheme } from '@/config/theme';
 import { PhoneShell } from '@/navigation/phone-shell';
 
 import { HIDE_DEV_BAR_KEY } from './presets';
@@ -14,7 +14,7 @@ const MAX_PHONE_WIDTH = 430;
 
 /** The phone app in a browser tab, with stand-ins for what a browser lacks. */
 export function BrowserPhone({ apiUrl }: { apiUrl: string }): ReactElement {
-  const styles = useStyles();
+  const { colors } = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const [platform] = useState(createBrowserPhonePlatform);
   const hasDevBar = localStorage.getItem(HIDE_DEV_BAR_KEY) === null;
 
@@ -23,7 +23,7 @@ export function BrowserPhone({ apiUrl }: { apiUrl: string }): ReactElement {
   );
 
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, { backgroundColor: colors.border }]}>
       <View style={styles.phone}>
         <App
           platform={platform}
@@ -35,12 +35,12 @@ export function BrowserPhone({ apiUrl }: { apiUrl: string }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  page: { flex: 1, alignItems: 'center', backgroundColor: colors.border },
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center' },
   phone: {
     flex: 1,
     width: '100%',
     maxWidth: MAX_PHONE_WIDTH,
     overflow: 'hidden',
   },
-}));
+});

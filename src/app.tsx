@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { AppServicesProvider } from '@/providers/app-services-provider';
+import { ColorSchemeProvider } from '@/providers/color-scheme-provider';
 import {
   type AppServicesOptions,
   createAppServices,
@@ -14,5 +15,9 @@ interface AppProps extends AppServicesOptions {
 export function App({ shell, ...options }: AppProps): ReactNode {
   const [services] = useState(() => createAppServices(options));
 
-  return <AppServicesProvider services={services}>{shell}</AppServicesProvider>;
+  return (
+    <ColorSchemeProvider>
+      <AppServicesProvider services={services}>{shell}</AppServicesProvider>
+    </ColorSchemeProvider>
+  );
 }

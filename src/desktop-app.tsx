@@ -5,6 +5,7 @@ import { DesktopShell } from '@/navigation/desktop/desktop-shell';
 import { createWebDesktopWindow } from '@/platform/web/desktop-window';
 import { createWebTabLock } from '@/platform/web/tab-lock';
 import { createWebPlatform } from '@/platform/web/web-platform';
+import { ColorSchemeProvider } from '@/providers/color-scheme-provider';
 import { UiProvider } from '@/providers/ui-provider';
 import { OtherTabScreen } from '@/screens/desktop/other-tab-screen';
 
@@ -20,9 +21,11 @@ export function DesktopApp({ apiUrl }: { apiUrl: string }): ReactNode {
       return null;
     case 'waiting':
       return (
-        <UiProvider>
-          <OtherTabScreen onTakeOver={tabLock.takeOver} />
-        </UiProvider>
+        <ColorSchemeProvider>
+          <UiProvider>
+            <OtherTabScreen onTakeOver={tabLock.takeOver} />
+          </UiProvider>
+        </ColorSchemeProvider>
       );
     case 'held':
       return (

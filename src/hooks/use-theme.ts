@@ -1,16 +1,13 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from '@/config/theme';
 
-/** Overrides the device's color scheme for a subtree, such as a call screen. */
-export const ColorSchemeContext = createContext<'light' | 'dark' | null>(null);
+/** The device's color scheme. A subtree, such as a call screen, can override it. */
+export const ColorSchemeContext = createContext<'light' | 'dark'>('light');
 
 export function useTheme(): Theme {
-  const deviceScheme = useColorScheme();
-  const scheme = useContext(ColorSchemeContext) ?? deviceScheme;
-
-  return scheme === 'dark' ? darkTheme : lightTheme;
+  return useContext(ColorSchemeContext) === 'dark' ? darkTheme : lightTheme;
 }
 
 /** Builds one style sheet per theme and returns a hook that selects the current one. */

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { memo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -20,7 +20,7 @@ interface Props {
   ref?: Ref<TextInputHandle>;
 }
 
-export function SearchField({
+export const SearchField = memo(function SearchField({
   placeholder,
   style,
   ...inputProps
@@ -55,7 +55,7 @@ export function SearchField({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   field: {

@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import {
   fontFamilies,
@@ -7,7 +8,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '@/config/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { createStyles } from '@/hooks/use-theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -24,17 +25,26 @@ export function Text({
   style,
   ...textProps
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
 
   return (
     <NativeText
       {...textProps}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fontFamilies[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        align && { textAlign: align },
+        weight && weightStyles[weight],
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+const weightStyles = StyleSheet.create(
+  mapValues(fontFamilies, (fontFamily) => ({ fontFamily })),
+);
+const useColorStyles = createStyles(({ colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);

@@ -23,6 +23,10 @@ interface TimelineScroll {
   /** Call it when the list is resized, as it is by a growing composer. */
   keepLatestVisible: () => void;
   scrollToLatest: () => void;
+  /** Call it when a message is sent. At the end of the list, the row is in view in its first frame. */
+  followOwnMessage: () => void;
+  /** Call it when the list has committed a layout. */
+  applyPendingScroll: () => void;
   /** Scrolls to the message and highlights it, as soon as `rows` contains it. */
   scrollToMessage: (messageId: string) => void;
 }
@@ -40,6 +44,7 @@ function isNearEnd(list: FlashListRef<TimelineRow>): boolean {
 export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [isAtLatest, setIsAtLatest] = useState<boolean | null>(null);
+  const isScrollPendingRef = useRef(false);
   // An object, so that a repeated request for the same message scrolls again.
   const [target, setTarget] = useState<{ messageId: string } | null>(null);
   const targetIndex = target
@@ -77,6 +82,23 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
     listRef.current?.scrollToEnd({ animated: true });
   }, []);
 
+  const followOwnMessage = useCallback(() => {
+    if (listRef.current && isNearEnd(listRef.current)) {
+      setTarget(null);
+      isScrollPendingRef.current = true;
+    } else {
+      scrollToLatest();
+    }
+  }, [scrollToLatest]);
+
+  const applyPendingScroll = useCallback(() => {
+    if (isScrollPendingRef.current) {
+      isScrollPendingRef.current = false;
+      // The list's own `scrollToEnd` waits for a timer.
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+  }, []);
+
   const scrollToMessage = useCallback(
     (messageId: string) => setTarget({ messageId }),
     [],
@@ -89,6 +111,8 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
     updatePosition,
     keepLatestVisible,
     scrollToLatest,
+    followOwnMessage,
+    applyPendingScroll,
     scrollToMessage,
   };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaSourceSheet } from '@/components/modules/media/media-source-sheet';
@@ -15,7 +15,7 @@ interface Props {
   onPick: (items: PickedMedia[]) => void;
 }
 
-export function AttachButton({
+export const AttachButton = memo(function AttachButton({
   attachmentCount,
   disabled,
   onPick,
@@ -64,4 +64,4 @@ export function AttachButton({
       />
     </>
   );
-}
+});

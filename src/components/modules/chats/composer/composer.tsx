@@ -1,4 +1,5 @@
 import {
+  memo,
   useImperativeHandle,
   useRef,
   type ReactElement,
@@ -37,7 +38,11 @@ interface Props {
 }
 
 /** Keeps the typed text in its own state, so that typing does not re-render the timeline. */
-export function Composer({ conversationId, onSent, ref }: Props): ReactElement {
+export const Composer = memo(function Composer({
+  conversationId,
+  onSent,
+  ref,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const inputRef = useRef<TextInputHandle>(null);
@@ -117,7 +122,7 @@ export function Composer({ conversationId, onSent, ref }: Props): ReactElement {
       <DiscardGuard enabled={attachments.length > 0} />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   composer: { gap: spacing.sm, paddingTop: 6, paddingBottom: spacing.sm },

@@ -1,4 +1,10 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatIllustration } from '@/components/common/chat-illustration';
@@ -71,6 +77,11 @@ export function ConversationBody({
     [deleteMessage, haptics, retryMessage],
   );
 
+  const followOwnMessage = useCallback(
+    () => listRef.current?.followOwnMessage(),
+    [],
+  );
+
   function renderMessages(): ReactElement {
     if (timeline.status === 'ready' && timeline.rows.length > 0) {
       return (
@@ -109,7 +120,7 @@ export function ConversationBody({
           <Composer
             ref={composerRef}
             conversationId={chat.id}
-            onSent={() => listRef.current?.scrollToLatest()}
+            onSent={followOwnMessage}
           />
         </KeyboardLiftedView>
       ) : (

@@ -1,5 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import {
+  startTransition,
+  useCallback,
   useImperativeHandle,
   useMemo,
   useState,
@@ -17,11 +19,15 @@ import {
 } from '@/hooks/chats/use-timeline-scroll';
 import { useMarkRead } from '@/hooks/messaging/use-mark-read';
 import type { Timeline } from '@/hooks/messaging/use-timeline';
-import type { ChatDetails } from '@/services/messaging/view-models';
+import type {
+  ChatDetails,
+  TimelineRow,
+} from '@/services/messaging/view-models';
 
-import type { MessageHandlers } from '../message/message-handlers';
-import { JumpToLatestButton } from './jump-to-latest-button';
 import { KeyboardLiftedScrollView } from '../keyboard-layout';
+import type { MessageHandlers } from '../message/message-handlers';
+import { SwipeToReplyArea } from '../message/swipe-to-reply';
+import { JumpToLatestButton } from './jump-to-latest-button';
 import { getTimelineItemType, TimelineItem } from './timeline-item';
 import { TimelineStart } from './timeline-start';
 
@@ -31,9 +37,11 @@ const POSITION_CONFIG = {
 };
 /** In viewport heights. */
 const OLDER_PAGE_THRESHOLD = 1;
+/** Rows this far outside the viewport are mounted, but only after the first paint. */
+const DRAW_DISTANCE = 250;
 
 export interface MessageListHandle {
-  scrollToLatest: () => void;
+  followOwnMessage: () => void;
 }
 
 interface Props {
@@ -56,8 +64,9 @@ export function MessageList({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isForeground = useIsForeground();
-  const { listRef, isAtLatest, scrollToLatest, scrollToMessage, ...scroll } =
+  const { listRef, isAtLatest, followOwnMessage, scrollToMessage, ...scroll } =
     useTimelineScroll(rows);
+  const [drawDistance, setDrawDistance] = useState(0);
   const [initialIndex] = useState(() =>
     rows.findIndex((row) =>
       initialMessageId
@@ -67,7 +76,7 @@ export function MessageList({
   );
 
   useMarkRead(chat.id, isFocused && isForeground && isAtLatest === true);
-  useImperativeHandle(ref, () => ({ scrollToLatest }), [scrollToLatest]);
+  useImperativeHandle(ref, () => ({ followOwnMessage }), [followOwnMessage]);
 
   const handlers = useMemo<MessageHandlers>(
     () => ({
@@ -85,7 +94,32 @@ export function MessageList({
     [conversationHandlers, revealMessage, scrollToMessage, t],
   );
 
+  const isInGroup = chat.type === 'group';
+  const canSend = chat.conversation.sendRestriction === null;
+  const renderRow = useCallback<ListRenderItem<TimelineRow>>(
+    ({ item }) => (
+      <TimelineItem
+        row={item}
+        isInGroup={isInGroup}
+        canSend={canSend}
+        isHighlighted={item.key === scroll.highlightedMessageId}
+        handlers={handlers}
+      />
+    ),
+    [isInGroup, canSend, scroll.highlightedMessageId, handlers],
+  );
+
+  function startReply(messageId: string): void {
+    const row = rows.find(({ key }) => key === messageId);
+
+    if (row?.type === 'message') {
+      handlers.startReply(row.message);
+    }
+  }
+
   function handleLoad(): void {
+    // `onLoad` runs before the paint of its frame, and a transition renders after it.
+    startTransition(() => setDrawDistance(DRAW_DISTANCE));
     scroll.updatePosition();
 
     if (initialMessageId) {
@@ -99,41 +133,37 @@ export function MessageList({
       onLayout={scroll.keepLatestVisible}
       style={styles.container}
     >
-      <FlashList
-        ref={listRef}
-        data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={getTimelineItemType}
-        renderItem={({ item }) => (
-          <TimelineItem
-            row={item}
-            isInGroup={chat.type === 'group'}
-            canSend={chat.conversation.sendRestriction === null}
-            isHighlighted={item.key === scroll.highlightedMessageId}
-            handlers={handlers}
-          />
-        )}
-        ListHeaderComponent={
-          <TimelineStart
-            hasOlder={hasOlder}
-            hasFailed={olderStatus === 'error'}
-            onRetry={loadOlder}
-          />
-        }
-        initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
-        maintainVisibleContentPosition={POSITION_CONFIG}
-        renderScrollComponent={KeyboardLiftedScrollView}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        onStartReached={loadOlder}
-        onStartReachedThreshold={OLDER_PAGE_THRESHOLD}
-        onScroll={scroll.updatePosition}
-        onLoad={handleLoad}
-      />
+      <SwipeToReplyArea onReply={startReply}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={getTimelineItemType}
+          renderItem={renderRow}
+          drawDistance={drawDistance}
+          ListHeaderComponent={
+            <TimelineStart
+              hasOlder={hasOlder}
+              hasFailed={olderStatus === 'error'}
+              onRetry={loadOlder}
+            />
+          }
+          initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
+          maintainVisibleContentPosition={POSITION_CONFIG}
+          renderScrollComponent={KeyboardLiftedScrollView}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          onStartReached={loadOlder}
+          onStartReachedThreshold={OLDER_PAGE_THRESHOLD}
+          onScroll={scroll.updatePosition}
+          onLoad={handleLoad}
+          onCommitLayoutEffect={scroll.applyPendingScroll}
+        />
+      </SwipeToReplyArea>
       {isAtLatest === false && (
         <JumpToLatestButton
           unreadCount={chat.unreadCount}
-          onPress={scrollToLatest}
+          onPress={scroll.scrollToLatest}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,11 @@ import type { ChatUser } from '@/services/messaging/view-models';
 import { getFirstName } from '../message-summary';
 
 /** Offers Add friend and Block in a direct chat with a user who is not a friend. */
-export function NonFriendBar({ user }: { user: ChatUser }): ReactElement {
+export const NonFriendBar = memo(function NonFriendBar({
+  user,
+}: {
+  user: ChatUser;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const relationship = useUserProfile(user.id).data?.relationship;
@@ -59,7 +63,7 @@ export function NonFriendBar({ user }: { user: ChatUser }): ReactElement {
       />
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   bar: {

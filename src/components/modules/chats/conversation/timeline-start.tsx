@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The area above the oldest loaded message. */
-export function TimelineStart({
+export const TimelineStart = memo(function TimelineStart({
   hasOlder,
   hasFailed,
   onRetry,
@@ -48,7 +48,7 @@ export function TimelineStart({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { minHeight: HEIGHT, justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,10 @@ interface Props {
   onChange: (filter: ChatFilter) => void;
 }
 
-export function ChatFilterChips({ value, onChange }: Props): ReactElement {
+export const ChatFilterChips = memo(function ChatFilterChips({
+  value,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const unreadChatCount = useUnreadChatCount();
 
@@ -36,7 +39,7 @@ export function ChatFilterChips({ value, onChange }: Props): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: {

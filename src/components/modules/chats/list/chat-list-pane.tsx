@@ -1,17 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/common/error-state';
-import { LargeHeader } from '@/components/common/large-header';
 import { ListSkeleton } from '@/components/common/list-skeleton';
-import { OfflineBanner } from '@/components/common/offline-banner';
-import { NewDeviceNotice } from '@/components/modules/account/new-device-notice';
-import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import type { TextInputHandle } from '@/components/ui/text-input';
 import { sizes, spacing } from '@/config/theme';
-import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 import { useChatShortcuts } from '@/hooks/desktop/use-chat-shortcuts';
 import { useChatList } from '@/hooks/messaging/use-chat-list';
 import type { ChatFilter } from '@/services/messaging/view-models';
@@ -19,6 +13,7 @@ import type { ChatFilter } from '@/services/messaging/view-models';
 import { ChatFilterChips } from './chat-filter-chips';
 import { ChatList } from './chat-list';
 import { ChatListEmptyState } from './chat-list-empty-state';
+import { ChatListHeader } from './chat-list-header';
 import { ChatSearchResults } from './chat-search-results';
 
 interface Props {
@@ -32,8 +27,6 @@ export function ChatListPane({
   selectedConversationId,
   onOpenChat,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const searchRef = useRef<TextInputHandle>(null);
   const [filter, setFilter] = useState<ChatFilter>('all');
   const [searchText, setSearchText] = useState('');
@@ -93,21 +86,7 @@ export function ChatListPane({
 
   return (
     <View style={styles.pane}>
-      <LargeHeader title={t('chats.title')}>
-        <IconButton
-          icon="people-outline"
-          label={t('chats.newGroup')}
-          onPress={() => navigation.navigate('NewGroup')}
-        />
-        <IconButton
-          variant="primary"
-          icon="create-outline"
-          label={t('chats.newChat')}
-          onPress={() => navigation.navigate('NewChat')}
-        />
-      </LargeHeader>
-      <OfflineBanner message={t('chats.offline')} />
-      <NewDeviceNotice />
+      <ChatListHeader />
       {(hasControls || query !== '') && (
         <SearchField
           ref={searchRef}

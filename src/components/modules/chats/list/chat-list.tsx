@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 
 import { usePlatform } from '@/hooks/app/use-platform';
 import type { ChatSummary } from '@/services/messaging/view-models';
@@ -17,7 +17,7 @@ interface Props {
   onRefresh: () => Promise<void>;
 }
 
-export function ChatList({
+export const ChatList = memo(function ChatList({
   chats,
   selectedConversationId,
   onOpenChat,
@@ -68,4 +68,4 @@ export function ChatList({
       )}
     </>
   );
-}
+});

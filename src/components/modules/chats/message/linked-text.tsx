@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast';
 import { usePlatform } from '@/hooks/app/use-platform';
-import { isShortEmojiText } from '@/utils/emoji';
 import { splitTextIntoSegments } from '@/utils/text-links';
 
 interface Props {
@@ -22,10 +21,7 @@ export const LinkedText = memo(function LinkedText({
   const { links } = usePlatform();
 
   return (
-    <Text
-      color={isOwn ? 'onPrimary' : 'text'}
-      style={isShortEmojiText(text) && styles.largeEmoji}
-    >
+    <>
       {splitTextIntoSegments(text).map(({ text: segmentText, url }, index) =>
         url === null ? (
           segmentText
@@ -43,11 +39,10 @@ export const LinkedText = memo(function LinkedText({
           </Text>
         ),
       )}
-    </Text>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  largeEmoji: { fontSize: 36, lineHeight: 46 },
   link: { textDecorationLine: 'underline' },
 });

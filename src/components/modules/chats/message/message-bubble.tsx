@@ -1,5 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, type ReactElement } from 'react';
 import { Pressable as NativePressable, View } from 'react-native';
 
 import { MediaGrid } from '@/components/modules/media/media-grid';
@@ -7,13 +6,14 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
+import { i18n } from '@/i18n/i18n';
 import type { ChatMessage } from '@/services/messaging/view-models';
 
 import { getSenderName } from '../message-summary';
 import { BubbleText } from './bubble-text';
 import { hasMessageActions } from './message-capabilities';
 import type { MessageHandlers } from './message-handlers';
-import { getMetadataLabel, MessageMetadata } from './message-metadata';
+import { MessageMetadata } from './message-metadata';
 import { MessageQuote } from './message-quote';
 import { UploadOverlay } from './upload-overlay';
 
@@ -29,18 +29,18 @@ interface Props {
   handlers: MessageHandlers;
 }
 
-export function MessageBubble({
+/** Translates with `i18n`, since `useTranslation` is costly per row. `handlers` changes with the language. */
+export const MessageBubble = memo(function MessageBubble({
   message,
   isFirstInGroup,
   hasSenderName,
   handlers,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { id, body, quote, isOwn } = message;
 
   const hasActions = hasMessageActions(message);
-  const isOnPrimary = isOwn && hasActions;
+  const background = isOwn && hasActions ? 'primary' : 'surface';
   const isMediaOnly = body.type === 'media' && body.caption === '';
   const openActions = useCallback(
     () => handlers.openActions(id),
@@ -57,7 +57,7 @@ export function MessageBubble({
         styles.bubble,
         isOwn ? styles.own : styles.other,
         !isFirstInGroup && (isOwn ? styles.ownJoined : styles.otherJoined),
-        isOnPrimary && styles.primary,
+        background === 'primary' && styles.primary,
         body.type === 'media' && styles.stretched,
         pressed && hasActions && styles.pressed,
       ]}
@@ -79,7 +79,7 @@ export function MessageBubble({
       )}
       {quote && (
         <Pressable
-          accessibilityHint={t('conversation.actions.openQuote')}
+          accessibilityHint={i18n.t('conversation.actions.openQuote')}
           onPress={() => handlers.jumpToMessage(quote.messageId)}
           onLongPress={openActions}
           style={[styles.quote, body.type === 'media' && styles.aboveMedia]}
@@ -108,30 +108,16 @@ export function MessageBubble({
         </View>
       )}
       {!isMediaOnly && (
-        <BubbleText
-          message={message}
-          isOnPrimary={isOnPrimary}
-          onLongPress={openActions}
-        />
+        <BubbleText message={message} onLongPress={openActions} />
       )}
-      {/* Keyboards and screen readers cannot long-press, so the metadata also opens the actions. */}
-      <Pressable
-        disabled={!hasActions}
-        aria-label={getMetadataLabel(message)}
-        accessibilityHint={t('conversation.actions.open')}
-        hitSlop={spacing.md}
-        onPress={openActions}
-        onLongPress={openActions}
-        style={[styles.metadata, isMediaOnly && styles.metadataOnMedia]}
-      >
-        <MessageMetadata
-          message={message}
-          isOnPrimary={isOnPrimary || isMediaOnly}
-        />
-      </Pressable>
+      <MessageMetadata
+        message={message}
+        background={isMediaOnly ? 'media' : background}
+        onOpenActions={openActions}
+      />
     </NativePressable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   bubble: {
@@ -156,13 +142,4 @@ const useStyles = createStyles(({ colors }) => ({
   quote: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
   aboveQuote: { marginBottom: 0 },
   aboveMedia: { marginBottom: spacing.xs },
-  metadata: { position: 'absolute', right: spacing.md, bottom: spacing.sm },
-  metadataOnMedia: {
-    right: 10,
-    bottom: 10,
-    paddingVertical: 2,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
-  },
 }));

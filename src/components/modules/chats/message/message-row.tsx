@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/avatar';
@@ -51,10 +51,6 @@ export function MessageRow({
   const hasSender = isInGroup && !isOwn;
   const { canRespond } = getMessageCapabilities(message, canSend);
   const { canHover, isHovered, hoverProps } = useHover();
-  const startReply = useCallback(
-    () => handlers.startReply(message),
-    [handlers, message],
-  );
 
   return (
     <View
@@ -66,58 +62,58 @@ export function MessageRow({
         isHighlighted && styles.highlighted,
       ]}
     >
-      <SwipeToReply isEnabled={canRespond && !canHover} onReply={startReply}>
-        <View
-          style={[
-            styles.line,
-            isOwn && styles.ownLine,
-            canHover && (isOwn ? styles.ownHoverLine : styles.hoverLine),
-          ]}
-        >
-          {hasSender && (
-            <View style={styles.avatar}>
-              {isLastInGroup && sender && (
-                <Avatar
-                  id={sender.id}
-                  name={sender.displayName}
-                  photoUrl={sender.avatarUrl}
-                  size={AVATAR_SIZE}
-                />
-              )}
-            </View>
-          )}
-          <View
-            style={[
-              styles.column,
-              isOwn && styles.ownColumn,
-              message.body.type === 'media' && styles.mediaColumn,
-            ]}
-          >
-            {moneyReference ? (
-              <MoneyCard message={message} reference={moneyReference} />
-            ) : (
-              <MessageBubble
-                message={message}
-                isFirstInGroup={isFirstInGroup}
-                hasSenderName={hasSender && isFirstInGroup}
-                handlers={handlers}
-              />
-            )}
-            {canHover && hasMessageActions(message) && (
-              <MessageHoverActions
-                message={message}
-                isHovered={isHovered}
-                canRespond={canRespond}
-                handlers={handlers}
-              />
-            )}
-            {reactions.length > 0 && (
-              <ReactionSummary
-                reactions={reactions}
-                onPress={() => handlers.openReactions(message.id)}
+      <SwipeToReply
+        messageId={message.id}
+        isEnabled={canRespond}
+        style={[
+          styles.line,
+          isOwn && styles.ownLine,
+          canHover && (isOwn ? styles.ownHoverLine : styles.hoverLine),
+        ]}
+      >
+        {hasSender && (
+          <View style={styles.avatar}>
+            {isLastInGroup && sender && (
+              <Avatar
+                id={sender.id}
+                name={sender.displayName}
+                photoUrl={sender.avatarUrl}
+                size={AVATAR_SIZE}
               />
             )}
           </View>
+        )}
+        <View
+          style={[
+            styles.column,
+            isOwn && styles.ownColumn,
+            message.body.type === 'media' && styles.mediaColumn,
+          ]}
+        >
+          {moneyReference ? (
+            <MoneyCard message={message} reference={moneyReference} />
+          ) : (
+            <MessageBubble
+              message={message}
+              isFirstInGroup={isFirstInGroup}
+              hasSenderName={hasSender && isFirstInGroup}
+              handlers={handlers}
+            />
+          )}
+          {canHover && hasMessageActions(message) && (
+            <MessageHoverActions
+              message={message}
+              isHovered={isHovered}
+              canRespond={canRespond}
+              handlers={handlers}
+            />
+          )}
+          {reactions.length > 0 && (
+            <ReactionSummary
+              reactions={reactions}
+              onPress={() => handlers.openReactions(message.id)}
+            />
+          )}
         </View>
       </SwipeToReply>
       {failure && (

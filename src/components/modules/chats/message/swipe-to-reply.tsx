@@ -1,76 +1,86 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { IconCircle } from '@/components/ui/icon-circle';
-import { durationsMs, spacing } from '@/config/theme';
+import { spacing } from '@/config/theme';
+import { useReplySwipe, type ReplySwipe } from '@/hooks/chats/use-reply-swipe';
 
-const ACTIVATION_DISTANCE = 14;
-const REPLY_DISTANCE = 56;
-const MAX_DISTANCE = 76;
-/** Swipes that start this close to the left edge belong to the back gesture. */
-const BACK_GESTURE_WIDTH = 24;
+const ReplySwipeContext = createContext<ReplySwipe | null>(null);
 
-interface Props {
-  isEnabled: boolean;
-  onReply: () => void;
+interface AreaProps {
+  onReply: (messageId: string) => void;
   children: ReactNode;
 }
 
-export function SwipeToReply({
-  isEnabled,
+/** Detects the swipe for every `SwipeToReply` inside it, so that a row mounts no gesture. Fills its parent. */
+export function SwipeToReplyArea({
   onReply,
   children,
-}: Props): ReactElement {
-  const offset = useSharedValue(0);
-
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(isEnabled)
-        .hitSlop({ left: -BACK_GESTURE_WIDTH })
-        .activeOffsetX(ACTIVATION_DISTANCE)
-        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-        .onUpdate(({ translationX }) => {
-          offset.set(clamp(translationX, 0, MAX_DISTANCE));
-        })
-        .onEnd(({ translationX }, isSuccessful) => {
-          offset.set(withTiming(0, { duration: durationsMs.fast }));
-
-          if (isSuccessful && translationX >= REPLY_DISTANCE) {
-            scheduleOnRN(onReply);
-          }
-        }),
-    [isEnabled, offset, onReply],
-  );
-
-  const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
-  }));
-  const iconStyle = useAnimatedStyle(() => ({
-    opacity: clamp(offset.get() / REPLY_DISTANCE, 0, 1),
-  }));
+}: AreaProps): ReactElement {
+  const { gesture, swipe } = useReplySwipe(onReply);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
-        <Animated.View style={[styles.icon, iconStyle]}>
-          <IconCircle icon="arrow-undo" tone="primary" size={32} />
-        </Animated.View>
-        <Animated.View style={contentStyle}>{children}</Animated.View>
+      <View
+        collapsable={false}
+        onStartShouldSetResponderCapture={() => swipe.recordTouch(null)}
+        style={styles.area}
+      >
+        <ReplySwipeContext value={swipe}>{children}</ReplySwipeContext>
       </View>
     </GestureDetector>
   );
 }
 
+interface Props {
+  messageId: string;
+  isEnabled: boolean;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function SwipeToReply({
+  messageId,
+  isEnabled,
+  style,
+  children,
+}: Props): ReactElement {
+  const swipe = useContext(ReplySwipeContext);
+
+  if (!swipe) {
+    throw new Error('SwipeToReply must be inside a SwipeToReplyArea');
+  }
+
+  const isSwiped = swipe.messageId === messageId;
+
+  return (
+    <>
+      {isSwiped && (
+        <Animated.View style={[styles.icon, swipe.iconStyle]}>
+          <IconCircle icon="arrow-undo" tone="primary" size={32} />
+        </Animated.View>
+      )}
+      <Animated.View
+        onStartShouldSetResponderCapture={() =>
+          swipe.recordTouch(isEnabled ? messageId : null)
+        }
+        style={[style, isSwiped && swipe.contentStyle]}
+      >
+        {children}
+      </Animated.View>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  area: { flex: 1 },
   icon: {
     position: 'absolute',
     top: 0,

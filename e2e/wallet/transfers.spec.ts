@@ -1,5 +1,5 @@
 import { openDirectChat } from '../../dev/messaging/messaging-client';
-import { fundWallet, transferMoney } from '../../dev/wallet/wallet-client';
+import { fundWallet } from '../../dev/wallet/wallet-client';
 import { fillField, pressButton } from '../support/auth';
 import { getMessage, openChat } from '../support/chats';
 import { expect, test } from '../support/fixtures';
@@ -47,7 +47,13 @@ test("shows the server's refusal when the balance drops after the review", async
   });
   await enterAmount(page, t, '40');
 
-  await transferMoney(ana.account, bruno.account, 3000);
+  await ana.account.api.POST('/wallet/transfers', {
+    body: {
+      idempotencyKey: crypto.randomUUID(),
+      recipientId: bruno.account.userId,
+      amountCents: 3000,
+    },
+  });
   await confirmPayment(page);
 
   await expectText(page, 'Insufficient funds. Your balance is R$20.00.');

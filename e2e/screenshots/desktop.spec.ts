@@ -22,7 +22,12 @@ for (const width of [800, 1280, 1920]) {
     await captureScreen(page, `desktop/chat-${width}`);
 
     await page.getByRole('tab', { name: t('tabs.moments') }).click();
-    await page.getByRole('button', { name: t('moments.mine.title') }).click();
+    await page
+      .getByRole('button', {
+        name: t('moments.card.commentCount', { count: 2 }),
+      })
+      .first()
+      .click();
     await captureScreen(page, `desktop/moments-${width}`);
   });
 }

@@ -68,7 +68,14 @@ export const desktopSections: DesktopSection[] = [
     list: DesktopMomentFeed,
     hasWideList: true,
     emptyDetail: EmptyMomentDetail,
-    screens: momentsScreens,
+    screens: {
+      ...momentsScreens,
+      MomentDetail: {
+        ...momentsScreens.MomentDetail,
+        // Narrow, so that the media leaves the comments in view.
+        options: { contentStyle: { maxWidth: 440 } },
+      },
+    },
     useBadgeCount: useUnreadActivityCount,
   },
   {

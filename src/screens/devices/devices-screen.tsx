@@ -28,7 +28,7 @@ export function DevicesScreen(): ReactElement {
   const header = (
     <>
       <Header title={t('devices.title')} />
-      <OfflineBanner />
+      {devices.data && <OfflineBanner />}
     </>
   );
   const footer = isPhone && (

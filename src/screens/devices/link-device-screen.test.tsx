@@ -50,7 +50,11 @@ it('approves the scanned keys with history by default', async () => {
 it('approves without history when the switch is off', async () => {
   const { api, scan } = await openScanner();
   await scan();
-  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+  fireEvent(
+    await screen.findByLabelText('Transfer chat history'),
+    'valueChange',
+    false,
+  );
 
   await pressButton('Link device');
 

@@ -67,8 +67,11 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', 'react', 'react-native'] },
   },
   {
-    // Playwright fixtures take a callback named `use`, which is not a React hook.
+    // A Playwright fixture must destructure its first parameter, and its `use` is not a hook.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
   },
 ]);

@@ -69,11 +69,22 @@ CREATE FUNCTION split_search_words(value text) RETURNS text[]
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN array_remove(regexp_split_to_array(fold_text(value), '[^[:alnum:]%_]+'), '');
 
--- Requires a term that starts with each word of `value`. NULL if it has no word.
+-- Each word, and its first one, two and three characters. A short prefix is a term of its own,
+-- because a prefix scan for it would merge thousands of index entries, and because the planner
+-- estimates only whole terms well.
+CREATE FUNCTION create_search_terms(value text) RETURNS tsvector
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN array_to_tsvector(ARRAY(
+    SELECT unnest(ARRAY[left(word, 1), left(word, 2), left(word, 3), word])
+    FROM unnest(split_search_words(value)) word
+));
+
+-- Requires a word that starts with each word of `value`. NULL if it has no word.
 CREATE FUNCTION create_prefix_query(value text) RETURNS tsquery
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN (
-    SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery
+    SELECT string_agg(quote_literal(word) || CASE WHEN length(word) > 3 THEN ':*' ELSE '' END, ' & ')
+        ::tsquery
     FROM unnest(split_search_words(value)) word
 );
 
@@ -82,7 +93,7 @@ LANGUAGE sql AS $$
     UPDATE stores
     SET (search_terms, product_count, cover_ref) = (
         SELECT
-            array_to_tsvector(split_search_words(concat(stores.name, ' ', string_agg(title, ' ')))),
+            create_search_terms(concat(stores.name, ' ', string_agg(title, ' '))),
             count(*),
             (array_agg(photo_refs[1] ORDER BY created_at, id))[1]
         FROM products

@@ -7,5 +7,6 @@ mod friends;
 mod media;
 mod messaging;
 mod moments;
+mod stores;
 mod support;
 mod wallet;

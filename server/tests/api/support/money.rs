@@ -32,6 +32,14 @@ const LEDGER_INVARIANTS: &[(&str, &str)] = &[
          )",
     ),
     (
+        "each escrow holds the total from the payment until the money has left",
+        "SELECT FROM orders JOIN ledger_balances ON owner_id = orders.id
+         WHERE balance_cents <> total_cents * (
+             SELECT count(*) FILTER (WHERE type = 'purchase') - count(*) FILTER (WHERE type <> 'purchase')
+             FROM transactions WHERE order_id = orders.id AND status IN ('completed', 'reversed')
+         )",
+    ),
+    (
         "each limit total equals the transactions that count",
         "SELECT FROM limit_usage WHERE used_cents <> (
              SELECT coalesce(sum(amount_cents), 0) FROM transactions
@@ -164,6 +172,14 @@ impl TestApp {
         transaction.commit().await.unwrap();
 
         Ok(())
+    }
+
+    pub async fn mark_suspended(&self, user: &TestUser) {
+        sqlx::query("UPDATE users SET suspended_at = now() WHERE id = $1")
+            .bind(user.id)
+            .execute(&self.state.db)
+            .await
+            .unwrap();
     }
 
     /// Advances the clock until every pending transaction is due, and reconciles.

@@ -34,7 +34,7 @@ pub async fn block_user(blocker: &TestUser, blocked: &TestUser) {
 /// Adds a thumbnail if `purpose` requires one.
 pub async fn upload_media(user: &TestUser, purpose: &str, content: &[u8]) -> TestResponse {
     let mut form = Form::new().part("file", create_file_part(content));
-    if purpose == "moment" {
+    if matches!(purpose, "moment" | "product_photo") {
         form = form.part("thumbnail", create_file_part(PHOTO_JPEG));
     }
 

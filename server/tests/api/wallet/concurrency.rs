@@ -114,6 +114,13 @@ async fn keeps_every_invariant_under_random_transfers_retries_and_timeouts() {
             bank_account_id,
         });
     }
+    // Brings one unverified user close to the receiving limit.
+    participants[1].user.top_up(170_000).await.expect_success();
+    participants[1]
+        .user
+        .transfer(&participants[0].user, 170_000)
+        .await
+        .expect_success();
     let mut random = StdRng::seed_from_u64(7);
     let requests = (0..REQUEST_COUNT).map(|_| create_random_request(&mut random, &participants));
 

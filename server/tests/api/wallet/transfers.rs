@@ -121,6 +121,16 @@ async fn rejects_a_transfer_across_a_block_in_both_directions() {
 }
 
 #[tokio::test]
+async fn rejects_a_transfer_to_a_suspended_user() {
+    let (app, ana, bruno) = start_with_two_users().await;
+    app.mark_suspended(&bruno).await;
+
+    ana.transfer(&bruno, 100)
+        .await
+        .assert_error(403, "user_unavailable");
+}
+
+#[tokio::test]
 async fn answers_a_repeated_request_with_one_debit_card_and_push() {
     let (app, ana, bruno) = start_with_two_users().await;
     let request = create_transfer_request(&bruno, 4_000);

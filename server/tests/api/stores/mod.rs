@@ -1,0 +1,10 @@
+mod cancellation;
+mod card_payments;
+mod checkout;
+mod directory;
+mod fulfilment;
+mod products;
+mod refund_requests;
+mod registration;
+mod review;
+mod scenario;

@@ -27,6 +27,7 @@ pub fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::presence::create_router())
         .merge(crate::wallet::create_router())
         .merge(crate::stores::create_router())
+        .merge(crate::calls::create_router())
 }
 
 /// Returns the handlers of the socket events that clients send.
@@ -39,6 +40,12 @@ pub fn create_event_registry() -> EventRegistry {
     events.on("message:send", crate::messages::send_message);
     events.on("message:status", crate::messages::update_marker);
     events.on("conversation:typing", crate::conversations::relay_typing);
+
+    events.on("call:join", crate::calls::join_call);
+    events.on("call:leave", crate::calls::leave_call);
+    events.on("call:decline", crate::calls::decline_call);
+    events.on("call:renew", crate::calls::renew_lease);
+    events.on("call:signal", crate::calls::relay_signal);
 
     events
 }
@@ -122,6 +129,13 @@ pub fn create_job_registry() -> JobRegistry {
         "advance_due_orders",
         "0 * * * * *",
         crate::stores::advance_due_orders,
+    );
+
+    jobs.add::<crate::calls::CallPushJob>();
+    jobs.add_periodic(
+        "enforce_call_timeouts",
+        "*/2 * * * * *",
+        crate::calls::enforce_call_timeouts,
     );
 
     jobs

@@ -11,7 +11,7 @@ use tracing_subscriber::EnvFilter;
 use url::Url;
 
 use crate::account::ServiceLinks;
-
+use crate::calls::IceConfig;
 use crate::web::parse_web_directory;
 
 const DEFAULT_LOG_FILTER: &str = "warn,ciranda_server=info,ciranda_dev=info";
@@ -62,6 +62,9 @@ pub struct Config {
     /// Factor applied to every request rate limit.
     #[arg(long, env, default_value = "1")]
     pub rate_limit_multiplier: NonZeroU32,
+
+    #[command(flatten)]
+    pub ice: IceConfig,
 }
 
 /// Loads the nearest `.env` file, if there is one. Variables that are already set take precedence.

@@ -5,6 +5,7 @@ pub mod app;
 pub mod auth;
 pub mod base64_bytes;
 pub mod batcher;
+pub mod calls;
 pub mod clock;
 pub mod config;
 pub mod conversations;

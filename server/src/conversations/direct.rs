@@ -1,7 +1,7 @@
 //! Conversations between two users.
 
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::group_queries::require_existing_users;
@@ -86,12 +86,12 @@ pub async fn get_or_create_direct_conversations(
 
 /// Refuses a direct conversation across a block. Blocks do not affect groups.
 pub async fn require_peer_not_blocked(
-    db: &PgPool,
+    executor: impl PgExecutor<'_>,
     membership: &Membership,
     user_id: Uuid,
 ) -> ApiResult<()> {
     match membership.peer_id {
-        Some(peer_id) => require_not_blocked(db, user_id, &[peer_id]).await,
+        Some(peer_id) => require_not_blocked(executor, user_id, &[peer_id]).await,
         None => Ok(()),
     }
 }

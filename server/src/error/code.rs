@@ -96,6 +96,11 @@ pub enum ErrorCode {
     TotalChanged,
     OrderActionNotAllowed,
     OrderUnsettled,
+
+    // Calls
+    CallFull,
+    CallEnded,
+    AlreadyInCall,
 }
 
 impl ErrorCode {
@@ -161,6 +166,8 @@ impl ErrorCode {
             Self::OwnStore => StatusCode::UNPROCESSABLE_ENTITY,
             Self::OutOfStock | Self::TotalChanged => StatusCode::CONFLICT,
             Self::OrderActionNotAllowed | Self::OrderUnsettled => StatusCode::CONFLICT,
+
+            Self::CallFull | Self::CallEnded | Self::AlreadyInCall => StatusCode::CONFLICT,
         }
     }
 }

@@ -131,5 +131,6 @@ fn create_config(
         cors_origins: Vec::new(),
         trusted_proxy_count: 0,
         rate_limit_multiplier: 1000.try_into().unwrap(),
+        ice: Default::default(),
     }
 }

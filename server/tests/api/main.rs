@@ -1,6 +1,7 @@
 //! Integration tests: the real router and a real PostgreSQL database, with fake providers.
 
 mod accounts;
+mod calls;
 mod desktop;
 mod foundation;
 mod friends;

@@ -1,0 +1,7 @@
+mod access;
+mod capacity;
+mod fixtures;
+mod history;
+mod ringing;
+mod signalling;
+mod timeouts;

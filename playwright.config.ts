@@ -22,6 +22,13 @@ const DISABLED_CHROMIUM_FEATURES = [
   'PaintHolding',
 ];
 
+// A synthetic camera and microphone, and calls between pages over loopback.
+const FAKE_MEDIA_ARGS = [
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+  '--allow-loopback-in-peer-connection',
+];
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -52,7 +59,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
+      args: [
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
+        ...FAKE_MEDIA_ARGS,
+      ],
     },
   },
   projects: [

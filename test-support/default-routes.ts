@@ -51,6 +51,7 @@ export function registerDefaultRoutes(
   }));
   api.on('GET', '/wallet/payment-methods', () => []);
   api.on('GET', '/me', () => user);
+  api.on('GET', '/calls/live', () => []);
   api.on('GET', '/devices', () => []);
   api.on('GET', '/history-transfers', () => []);
   api.on('GET', '/conversations', () => ({ items: [], nextCursor: null }));

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
 import type { TestLoginId } from '../test-logins/test-logins';
+import { seedCalls } from './calls';
 import { seedChats } from './chats';
 import { seedFriends } from './friends';
 import { seedMoments } from './moments';
@@ -14,6 +15,7 @@ export type SeededUsers = Record<TestLoginId, TestUser>;
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedFriends,
   seedWallet,
+  seedCalls,
   seedChats,
   seedPaymentCards,
   seedMoments,

@@ -1,6 +1,7 @@
 import { createSecureDeviceKeyStore } from '@/platform/device-key-store';
 import type { DeviceDescription, Platform } from '@/platform/platform';
 
+import { createMemoryCallAudio, createMemoryWebRtc } from './memory-calls';
 import {
   createMemoryAppState,
   createMemoryClipboard,
@@ -28,6 +29,7 @@ export function createMemoryPlatform(
   return {
     device,
     appState: createMemoryAppState(),
+    callAudio: createMemoryCallAudio(),
     clipboard: createMemoryClipboard(),
     contacts: createMemoryContacts(),
     deviceKeyStore: createSecureDeviceKeyStore(secureStore),
@@ -40,5 +42,6 @@ export function createMemoryPlatform(
     permissions: createScriptedPermissions(new Map()),
     qrCamera: createMemoryQrCamera(),
     secureStore,
+    webRtc: createMemoryWebRtc(),
   } satisfies Platform;
 }

@@ -21,6 +21,8 @@ const lightColors = {
   danger: '#C4281B',
   dangerSurface: '#FDEAE7',
   verified: '#1668C7',
+  callAccept: '#12915E',
+  callHangUp: '#D92D20',
   scrim: 'rgba(21, 16, 18, 0.6)',
   highlight: 'rgba(122, 18, 50, 0.06)',
 };

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { usePlatform } from '@/hooks/app/use-platform';
 
+import { CallHost } from './call-host';
 import { NavigationRoot } from './navigation-root';
 import { createPhoneLinking } from './phone-linking';
 import { phoneStack } from './phone-stack';
@@ -27,7 +28,9 @@ export function PhoneShell({
 
   return (
     <NavigationRoot linking={linking}>
-      <PhoneStack />
+      <CallHost>
+        <PhoneStack />
+      </CallHost>
       {children}
     </NavigationRoot>
   );

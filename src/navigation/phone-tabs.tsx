@@ -16,7 +16,7 @@ import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-export const tabPaths: Record<keyof TabRoutes, string> = {
+export const tabPaths: Record<Exclude<keyof TabRoutes, 'Calls'>, string> = {
   Chats: 'chats',
   Moments: 'moments',
   Wallet: 'wallet',

@@ -13,6 +13,8 @@ import type { WalletRoutes } from './areas/wallet';
 
 export type TabRoutes = {
   Chats: undefined;
+  /** Only on the desktop. */
+  Calls: undefined;
   Moments: undefined;
   Wallet: undefined;
   Me: undefined;

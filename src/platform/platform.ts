@@ -1,4 +1,5 @@
 import type { AppStateMonitor } from './app-state';
+import type { CallAudio, WebRtc } from './calls';
 import type { Clipboard } from './clipboard';
 import type { Contacts } from './contacts';
 import type { DeviceKeyStore } from './device-key-store';
@@ -22,6 +23,7 @@ export interface DeviceDescription {
 export interface Platform {
   device: DeviceDescription;
   appState: AppStateMonitor;
+  callAudio: CallAudio;
   clipboard: Clipboard;
   contacts: Contacts;
   deviceKeyStore: DeviceKeyStore;
@@ -35,4 +37,5 @@ export interface Platform {
   /** Null on the desktop, which scans nothing. */
   qrCamera: QrCamera | null;
   secureStore: SecureStore;
+  webRtc: WebRtc;
 }

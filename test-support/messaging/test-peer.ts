@@ -77,6 +77,7 @@ export async function createTestPeer(
   return {
     user,
     device,
+    keys,
     sendContent,
 
     sendText: (conversationId: string, text: string, options?: SendOptions) =>

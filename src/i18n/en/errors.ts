@@ -64,6 +64,9 @@ export const errors = {
     "The shares don't add up to the total. Adjust them and try again.",
   split_not_open: 'This split was already settled or cancelled.',
   share_not_open: 'This share was already paid or declined.',
+  call_ended: 'This call has already ended.',
+  already_in_call:
+    'You’re in another call on a different device. Leave it first.',
   user_blocked: 'You blocked this person. Unblock them first.',
   user_unavailable: "This person isn't available.",
   not_friends: "Someone you chose isn't your friend anymore.",

@@ -1,6 +1,7 @@
 import { account } from './account';
 import { amount } from './amount';
 import { auth } from './auth';
+import { calls } from './calls';
 import { chatInfo } from './chat-info';
 import { chats } from './chats';
 import { common } from './common';
@@ -22,6 +23,7 @@ export const en = {
   account,
   amount,
   auth,
+  calls,
   chatInfo,
   chats,
   common,

@@ -66,6 +66,9 @@ export const errors: Catalog['errors'] = {
   split_shares_mismatch: 'As partes não somam o total. Ajuste e tente de novo.',
   split_not_open: 'Esta conta já foi quitada ou cancelada.',
   share_not_open: 'Esta parte já foi paga ou recusada.',
+  call_ended: 'Esta chamada já terminou.',
+  already_in_call:
+    'Você está em outra chamada em outro dispositivo. Saia dela primeiro.',
   user_blocked: 'Você bloqueou esta pessoa. Desbloqueie primeiro.',
   user_unavailable: 'Esta pessoa não está disponível.',
   not_friends: 'Alguém que você escolheu não está mais entre seus amigos.',

@@ -3,6 +3,7 @@ import type { Catalog } from '@/i18n/en';
 import { account } from './account';
 import { amount } from './amount';
 import { auth } from './auth';
+import { calls } from './calls';
 import { chatInfo } from './chat-info';
 import { chats } from './chats';
 import { common } from './common';
@@ -24,6 +25,7 @@ export const ptBR: Catalog = {
   account,
   amount,
   auth,
+  calls,
   chatInfo,
   chats,
   common,

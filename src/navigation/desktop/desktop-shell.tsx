@@ -7,6 +7,7 @@ import { DesktopWindowContext } from '@/hooks/desktop/use-desktop-window';
 import type { DesktopWindow } from '@/platform/desktop-window';
 import { createDesktopInput } from '@/services/desktop/desktop-input';
 
+import { CallHost } from '../call-host';
 import { NavigationRoot } from '../navigation-root';
 import { createDesktopLinking } from './desktop-linking';
 import { desktopStack } from './desktop-stack';
@@ -33,7 +34,9 @@ export function DesktopShell({
     <DesktopWindowContext value={desktop}>
       <SheetPresentationContext value="dialog">
         <NavigationRoot linking={linking}>
-          <DesktopStack />
+          <CallHost>
+            <DesktopStack />
+          </CallHost>
           {isSignedIn && <SignedInEffects />}
         </NavigationRoot>
       </SheetPresentationContext>

@@ -6,6 +6,7 @@ import { useUnreadChatCount } from '@/hooks/messaging/use-unread-chat-count';
 import { useUnreadActivityCount } from '@/hooks/moments/use-moment-activity';
 import type { Catalog } from '@/i18n/en';
 import { MeScreen } from '@/screens/account/me-screen';
+import { CallsScreen, EmptyCallDetail } from '@/screens/calls/calls-screen';
 import {
   DesktopChatList,
   DesktopConversation,
@@ -60,6 +61,14 @@ export const desktopSections: DesktopSection[] = [
       },
     },
     useBadgeCount: useUnreadChatCount,
+  },
+  {
+    name: 'Calls',
+    path: 'calls',
+    titleKey: 'tabs.calls',
+    list: CallsScreen,
+    emptyDetail: EmptyCallDetail,
+    screens: {},
   },
   {
     name: 'Moments',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FileDropOverlay } from '@/components/modules/desktop/file-drop-overlay';
+import { useCallNotification } from '@/hooks/calls/use-call-notification';
 import { useMessageNotifications } from '@/hooks/desktop/use-message-notifications';
 import { useUnreadTitle } from '@/hooks/desktop/use-unread-title';
 
@@ -8,6 +9,7 @@ import { useUnreadTitle } from '@/hooks/desktop/use-unread-title';
 export function SignedInEffects(): ReactElement {
   useUnreadTitle();
   useMessageNotifications();
+  useCallNotification();
 
   return <FileDropOverlay />;
 }

@@ -5,6 +5,7 @@ import { Platform as ReactNativePlatform } from 'react-native';
 import { createSecureDeviceKeyStore } from '../device-key-store';
 import type { DeviceDescription, Platform } from '../platform';
 import { createNativeAppState } from './app-state';
+import { nativeCallAudio } from './call-audio';
 import { nativeContacts } from './contacts';
 import { nativeHaptics } from './haptics';
 import { nativeKeyValueStore } from './key-value-store';
@@ -15,6 +16,7 @@ import { nativeNotifications } from './notifications';
 import { nativePermissions } from './permissions';
 import { NativeQrCamera } from './qr-camera';
 import { nativeSecureStore } from './secure-store';
+import { nativeWebRtc } from './webrtc';
 
 function describeDevice(): DeviceDescription {
   if (ReactNativePlatform.OS === 'ios') {
@@ -27,6 +29,7 @@ export function createNativePlatform(): Platform {
   return {
     device: describeDevice(),
     appState: createNativeAppState(),
+    callAudio: nativeCallAudio,
     clipboard: {
       async copyText(text) {
         await setStringAsync(text);
@@ -43,5 +46,6 @@ export function createNativePlatform(): Platform {
     permissions: nativePermissions,
     qrCamera: NativeQrCamera,
     secureStore: nativeSecureStore,
+    webRtc: nativeWebRtc,
   };
 }

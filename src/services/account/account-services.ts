@@ -1,3 +1,4 @@
+import { type Calls, startCalls } from '@/services/calls/start-calls';
 import {
   type DesktopLinking,
   startDesktopLinking,
@@ -26,6 +27,7 @@ import type { AccountContext } from './account-context';
 
 export interface AccountServices extends AccountContext {
   desktopLinking: DesktopLinking;
+  calls: Calls;
   media: MediaService;
   messaging: Messaging;
   moments: MomentService;
@@ -45,11 +47,13 @@ export async function startAccountServices(
   const messaging = await startMessaging(context, media);
   const moments = await startMoments(context, media);
   startHistoryTransferUpdates(context, messaging);
+  const calls = startCalls(context, messaging);
   const push = startPushRegistration(context);
   const wallet = await startWallet(context);
 
   return {
     ...context,
+    calls,
     desktopLinking: startDesktopLinking(context),
     media,
     messaging,

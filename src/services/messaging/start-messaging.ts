@@ -54,7 +54,7 @@ export interface Messaging
     HistorySync,
     Pick<ConversationList, 'refreshList' | 'refreshConversation' | 'markRead'>,
     Pick<HistoryWriter, 'retainHistory'>,
-    Pick<DeviceDirectory, 'pinMemberDevices'>,
+    Pick<DeviceDirectory, 'findDevice' | 'pinMemberDevices'>,
     Pick<SendQueue, 'onChangeFailure'> {
   store: MessagingStore;
   queueStore: SendQueueStore;
@@ -115,6 +115,7 @@ export async function startMessaging(
     refreshConversation: list.refreshConversation,
     markRead: list.markRead,
     retainHistory: writer.retainHistory,
+    findDevice: directory.findDevice,
     pinMemberDevices: directory.pinMemberDevices,
     onChangeFailure: queue.onChangeFailure,
     notifyTyping: createTypingNotifier(context),

@@ -2,6 +2,10 @@ import type { Schemas } from '@/services/api/types';
 
 /** The payload of each event that the server emits. */
 export type ServerEvents = {
+  'call:changed': Schemas['Call'];
+  'call:lease-expiring': Schemas['LeaseExpiring'];
+  'call:ring': Schemas['Call'];
+  'call:signal': Schemas['CallSignal'];
   'conversation:changed': Schemas['ConversationChanged'];
   'conversation:read': Schemas['ConversationRead'];
   'conversation:typing': Schemas['UserTyping'];
@@ -21,6 +25,17 @@ export type ServerEvents = {
 
 /** Each event that the app emits. `ack` is the `data` of a successful ack. */
 export type ClientEvents = {
+  'call:decline': { payload: Schemas['DeclineCallRequest']; ack: null };
+  'call:join': {
+    payload: Schemas['JoinCallRequest'];
+    ack: Schemas['CallLease'];
+  };
+  'call:leave': { payload: Schemas['LeaveCallRequest']; ack: null };
+  'call:renew': {
+    payload: Schemas['RenewLeaseRequest'];
+    ack: Schemas['CallLease'];
+  };
+  'call:signal': { payload: Schemas['CallSignal']; ack: null };
   'conversation:typing': { payload: Schemas['TypingRequest']; ack: null };
   'message:send': {
     payload: Schemas['SendMessageRequest'];

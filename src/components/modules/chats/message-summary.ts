@@ -54,7 +54,9 @@ export function getMessageText(body: MessageBody): string | null {
   }
 }
 
-export function getDisplayName(user: ChatUser | null): string {
+export function getDisplayName(
+  user: Pick<ChatUser, 'displayName'> | null,
+): string {
   return user?.displayName ?? i18n.t('conversation.someone');
 }
 
@@ -65,6 +67,8 @@ export function getSenderName(message: {
   return message.isOwn ? i18n.t('common.you') : getDisplayName(message.sender);
 }
 
-export function getFirstName(user: ChatUser | null): string {
+export function getFirstName(
+  user: Pick<ChatUser, 'displayName'> | null,
+): string {
   return getDisplayName(user).replace(/\s.*/, '');
 }

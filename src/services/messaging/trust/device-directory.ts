@@ -12,6 +12,11 @@ export interface DeviceDirectory {
   /** May be stale, which the server reports by refusing the send. */
   getDevices(conversationId: string): Promise<Device[]>;
   refreshDevices(conversationId: string): Promise<Device[]>;
+  /** Fetches the list again if the known one lacks `deviceId`. */
+  findDevice(
+    conversationId: string,
+    deviceId: string,
+  ): Promise<Device | undefined>;
   /** Like `refreshDevices`, but resolves when the server withholds the list, as it does from a former member. */
   pinMemberDevices(conversationId: string): Promise<void>;
   applyDeviceMismatch(
@@ -49,6 +54,15 @@ export function createDeviceDirectory(
     getDevices: async (conversationId) =>
       devicesByConversation.get(conversationId) ??
       refreshDevices(conversationId),
+
+    async findDevice(conversationId, deviceId) {
+      const isMatch = ({ id }: Device) => id === deviceId;
+
+      return (
+        devicesByConversation.get(conversationId)?.find(isMatch) ??
+        (await refreshDevices(conversationId)).find(isMatch)
+      );
+    },
 
     async pinMemberDevices(conversationId) {
       try {

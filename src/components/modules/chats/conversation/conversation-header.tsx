@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UserName } from '@/components/common/user-name';
+import { StartCallButton } from '@/components/modules/calls/start-call-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -94,6 +95,7 @@ export function ConversationHeader({ chat, onBack }: Props): ReactElement {
           </View>
         </Pressable>
       )}
+      {chat && <StartCallButton chat={chat} />}
     </View>
   );
 }

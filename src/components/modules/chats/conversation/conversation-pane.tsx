@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/common/offline-banner';
+import { JoinCallBar } from '@/components/modules/calls/join-call-bar';
 import { spacing } from '@/config/theme';
 import { useDesktopWindow } from '@/hooks/desktop/use-desktop-window';
 import { useChat } from '@/hooks/messaging/use-chat';
@@ -40,6 +41,7 @@ export function ConversationPane({
   return (
     <View style={styles.pane}>
       <ConversationHeader chat={chatState.chat} onBack={onBack} />
+      <JoinCallBar conversationId={conversationId} />
       {!isOnline && isPhone && (
         <View style={styles.banner}>
           <OfflineBanner message={t('chats.offline')} />

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
+import { CallEntry } from '@/components/modules/calls/call-entry';
 import { formatDayLabel } from '@/i18n/format-date';
 import type { TimelineRow } from '@/services/messaging/view-models';
 
@@ -51,6 +52,17 @@ export const TimelineItem = memo(function TimelineItem({
           <TimelineNotice>
             <SystemEntryText message={row.message} reference={body.reference} />
           </TimelineNotice>
+        );
+      }
+
+      if (body.type === 'reference' && body.reference.type === 'call') {
+        return (
+          <CallEntry
+            callId={body.reference.id}
+            message={row.message}
+            isInGroup={messageProps.isInGroup}
+            canCall={messageProps.canSend}
+          />
         );
       }
 

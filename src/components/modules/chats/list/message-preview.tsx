@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CallPreview } from '@/components/modules/calls/call-preview';
 import { getMoneyReference } from '@/components/modules/wallet/cards/money-card';
 import { MoneyPreview } from '@/components/modules/wallet/cards/money-preview';
 import { Icon } from '@/components/ui/icon';
@@ -33,6 +34,10 @@ export function MessagePreview({
         <SystemEntryText message={message} reference={body.reference} />
       </PreviewText>
     );
+  }
+
+  if (body.type === 'reference' && body.reference.type === 'call') {
+    return <CallPreview callId={body.reference.id} color={color} />;
   }
 
   const moneyReference = getMoneyReference(body);

@@ -1,0 +1,5 @@
+export const callHistoryQueryKey = ['calls', 'history'];
+
+export function getCallQueryKey(callId: string): string[] {
+  return ['calls', 'detail', callId];
+}

@@ -1,0 +1,161 @@
+import type { CameraFacing, MediaTrack, MediaTracks } from '@/platform/calls';
+import type { Platform } from '@/platform/platform';
+import type { CaptureStatus, LocalMediaState } from '@/state/call-store';
+import { logError } from '@/utils/log-error';
+import { createTaskQueue } from '@/utils/task-queue';
+
+type CaptureDevice = 'microphone' | 'camera';
+
+interface Capture {
+  status: CaptureStatus;
+  track: MediaTrack | null;
+}
+
+/** This device's microphone and camera during one call. No operation rejects. */
+export interface LocalMedia {
+  getState(): LocalMediaState;
+  getTracks(): MediaTracks;
+  /** Opens the microphone and, unless that is denied, the camera. */
+  start(): Promise<void>;
+  toggleMicrophone(): Promise<void>;
+  toggleCamera(): Promise<void>;
+  flipCamera(): Promise<void>;
+  /** Also releases a device that is still opening. */
+  close(): void;
+}
+
+export function createLocalMedia(
+  { appState, device, permissions, webRtc }: Platform,
+  onChange: () => void,
+): LocalMedia {
+  const enqueueTask = createTaskQueue();
+  const captures: Record<CaptureDevice, Capture> = {
+    microphone: { status: 'off', track: null },
+    camera: { status: 'off', track: null },
+  };
+  let facing: CameraFacing = 'user';
+  let isCameraSuspended = false;
+  let isClosed = false;
+
+  function applyChange(change: () => Promise<void> | void): Promise<void> {
+    return enqueueTask(async () => {
+      if (!isClosed) {
+        await change();
+        onChange();
+      }
+    });
+  }
+
+  async function requestPermission(name: CaptureDevice): Promise<boolean> {
+    const status = await permissions.getStatus(name);
+    const answer =
+      status === 'undetermined' ? await permissions.request(name) : status;
+
+    return answer === 'granted';
+  }
+
+  function closeDevice(name: CaptureDevice): void {
+    const { track } = captures[name];
+    captures[name] = { status: 'off', track: null };
+    if (track) {
+      webRtc.closeTrack(track);
+    }
+  }
+
+  async function openDevice(name: CaptureDevice): Promise<void> {
+    try {
+      if (!(await requestPermission(name))) {
+        captures[name] = { status: 'denied', track: null };
+        return;
+      }
+
+      const track = await (name === 'camera'
+        ? webRtc.openCamera(facing)
+        : webRtc.openMicrophone());
+      captures[name] = { status: 'on', track };
+    } catch (error) {
+      logError(`Opening the ${name} failed`, error);
+      captures[name] = { status: 'unavailable', track: null };
+    }
+
+    if (isClosed) {
+      closeDevice(name);
+    }
+  }
+
+  /** A phone takes the camera from an app in the background; peers would see a frozen picture. */
+  async function handleAppStateChange(isForeground: boolean): Promise<void> {
+    const { status } = captures.camera;
+
+    if (!isForeground && status === 'on') {
+      isCameraSuspended = true;
+      closeDevice('camera');
+    } else if (isForeground && isCameraSuspended) {
+      isCameraSuspended = false;
+      await openDevice('camera');
+    }
+  }
+
+  const unsubscribe = appState.subscribe(() => {
+    if (device.type !== 'desktop') {
+      // The state is read again, because a permission prompt also leaves the foreground.
+      void applyChange(() => handleAppStateChange(appState.isForeground()));
+    }
+  });
+
+  return {
+    getState: () => ({
+      microphone: captures.microphone.status,
+      camera: captures.camera.status,
+      facing,
+      videoTrack: captures.camera.track,
+    }),
+
+    getTracks: () => ({
+      audio: captures.microphone.track,
+      video: captures.camera.track,
+    }),
+
+    start: () =>
+      applyChange(async () => {
+        await openDevice('microphone');
+        if (captures.microphone.status !== 'denied' && !isClosed) {
+          await openDevice('camera');
+        }
+      }),
+
+    toggleMicrophone: () =>
+      applyChange(async () => {
+        const { track } = captures.microphone;
+        if (!track) {
+          return openDevice('microphone');
+        }
+
+        // The track stays open, so that unmuting is immediate.
+        track.enabled = !track.enabled;
+        captures.microphone = { status: track.enabled ? 'on' : 'off', track };
+      }),
+
+    toggleCamera: () =>
+      applyChange(() =>
+        captures.camera.track ? closeDevice('camera') : openDevice('camera'),
+      ),
+
+    flipCamera: () =>
+      applyChange(async () => {
+        if (captures.camera.track) {
+          facing = facing === 'user' ? 'environment' : 'user';
+          // Most phones cannot hold both cameras open.
+          closeDevice('camera');
+          await openDevice('camera');
+        }
+      }),
+
+    close() {
+      isClosed = true;
+      unsubscribe();
+      closeDevice('microphone');
+      closeDevice('camera');
+    },
+  };
+}

@@ -10,7 +10,7 @@ import { ROOT_DIRECTORY } from './support/environment';
 
 const PLATFORMS = ['android', 'ios', 'web'];
 const DEV_SOURCE_PATTERN = /^\/?(dev|e2e|scripts|test-support)\//;
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets'];
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
 const EXPO_ENV = {
   EXPO_OFFLINE: '1',
   EXPO_PUBLIC_API_URL: 'https://api.example.com',

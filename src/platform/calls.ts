@@ -88,7 +88,7 @@ export interface CallAudio {
   startRingtone(): Unsubscribe;
   /** The tone that a caller hears. */
   startRingback(): Unsubscribe;
-  /** Routes audio for a video call: to a headset if there is one, or else the speaker. */
+  /** Routes audio to a headset, or else the speaker, and keeps it running in the background. */
   startSession(): Unsubscribe;
   setSpeakerOn(isOn: boolean): void;
 }

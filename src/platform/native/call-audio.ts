@@ -1,6 +1,7 @@
 import InCallManager from 'react-native-incall-manager';
 
 import type { CallAudio } from '../calls';
+import { startCallService } from './call-service';
 
 /** Selects the files that `sounds` of the expo-notifications plugin in app.json bundles. */
 const BUNDLED_SOUND = '_BUNDLE_';
@@ -28,7 +29,12 @@ export const nativeCallAudio: CallAudio = {
 
   startSession() {
     InCallManager.start({ media: 'video' });
-    return () => InCallManager.stop();
+    const stopService = startCallService();
+
+    return () => {
+      InCallManager.stop();
+      stopService();
+    };
   },
 
   setSpeakerOn: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),

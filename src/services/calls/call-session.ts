@@ -1,4 +1,5 @@
 import type { IceServer } from '@/platform/calls';
+import { isTransientError } from '@/services/api/api-error';
 import type { Schemas } from '@/services/api/types';
 import type {
   Call,
@@ -184,8 +185,12 @@ export function startCallSession(
       if (!isFinished) {
         const request = enqueueRequest(requestLeave);
         finish(null);
-        // Without the request, the lease expires and frees the slot.
-        await request.catch((error) => logError('Leaving failed', error));
+        await request.catch((error) => {
+          // Without a connection, the lease expires and frees the slot instead.
+          if (!isTransientError(error)) {
+            logError('Leaving a call failed', error);
+          }
+        });
       }
     },
   };

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getFirstName } from '@/components/modules/chats/message-summary';
-import { MessageMetadata } from '@/components/modules/chats/message/message-metadata';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -12,6 +11,7 @@ import { radii, spacing } from '@/config/theme';
 import { useCall } from '@/hooks/calls/use-call';
 import { useCalls } from '@/hooks/calls/use-calls';
 import { createStyles } from '@/hooks/use-theme';
+import { formatTime } from '@/i18n/format-date';
 import type { ChatMessage } from '@/services/messaging/view-models';
 
 import { summarizeCall } from './call-summary';
@@ -71,7 +71,9 @@ export function CallEntry({
                 canCallBack ? t('calls.entry.callBack') : detail,
               ]).join(' · ')}
             </Text>
-            <MessageMetadata message={message} isOnPrimary={false} />
+            <Text variant="caption" color="textSecondary">
+              {formatTime(message.createdAt)}
+            </Text>
           </View>
         </View>
       </Card>

@@ -1,6 +1,8 @@
+mod deletion;
 mod device_limit;
 mod devices;
 pub mod flows;
+mod password_change;
 mod profile;
 mod reset;
 mod reset_page;

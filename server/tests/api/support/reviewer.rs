@@ -12,9 +12,13 @@ pub struct TestReviewer {
 
 impl TestApp {
     pub async fn create_test_reviewer(&self, username: &str) -> TestReviewer {
-        let user = self.create_test_user(username).await;
+        self.promote_to_reviewer(self.create_test_user(username).await)
+            .await
+    }
+
+    pub async fn promote_to_reviewer(&self, user: TestUser) -> TestReviewer {
         let mut connection = self.state.db.acquire().await.unwrap();
-        grant_reviewer_role(&mut connection, username)
+        grant_reviewer_role(&mut connection, &user.username)
             .await
             .unwrap();
         drop(connection);

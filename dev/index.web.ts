@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { DesktopApp } from '@/desktop-app';
+import { WebApp } from '@/web-app';
 
 import { getDevApiUrl } from './api-url';
 import { BrowserPhone } from './browser-phone';
@@ -9,6 +9,6 @@ import { API_URL_KEY } from './presets';
 
 const apiUrl =
   localStorage.getItem(API_URL_KEY) ?? getDevApiUrl(location.hostname);
-const Root = location.pathname.startsWith('/phone') ? BrowserPhone : DesktopApp;
+const Root = location.pathname.startsWith('/phone') ? BrowserPhone : WebApp;
 
 registerRootComponent(() => createElement(Root, { apiUrl }));

@@ -5,7 +5,11 @@ import { once } from 'node:events';
 import { Client } from 'pg';
 
 import { seedAll } from '../dev/seed/seed-all';
-import { TEST_LOGINS, TEST_PASSWORD } from '../dev/test-logins/test-logins';
+import {
+  TEST_LOGINS,
+  TEST_PASSWORD,
+  TEST_REVIEWER,
+} from '../dev/test-logins/test-logins';
 import { runCargo, runScript } from './support/commands';
 import { checkDatabaseConnection, dropDatabase } from './support/database';
 import { startDevServer } from './support/dev-server';
@@ -32,6 +36,8 @@ Ciranda is running. Ctrl-C stops it.
 
   Desktop                  http://localhost:${APP_PORT}
   Phone app in a browser   http://localhost:${APP_PORT}/phone
+  Reviewer console         http://localhost:${APP_PORT}/review
+                           (${TEST_REVIEWER.email}, password ${TEST_REVIEWER.password})
   SMS and email inbox      http://localhost:${API_PORT}/dev/inbox
 
   Test logins: choose one under "Test logins" on the first screen, to read its chats.

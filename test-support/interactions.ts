@@ -12,3 +12,9 @@ export async function fillField(label: string, text: string): Promise<void> {
 
   await act(async () => fireEvent.changeText(input, text));
 }
+
+export async function selectRadio(name: string): Promise<void> {
+  const radio = await screen.findByRole('radio', { name });
+
+  await act(async () => fireEvent.press(radio));
+}

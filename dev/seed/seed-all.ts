@@ -5,20 +5,24 @@ import { seedCalls } from './calls';
 import { seedChats } from './chats';
 import { seedFriends } from './friends';
 import { seedMoments } from './moments';
+import { seedReports } from './reports';
 import type { SeedAccounts } from './seed-accounts';
 import { createTestUser, type TestUser } from './test-user';
+import { seedVerifications } from './verification';
 import { seedPaymentCards, seedWallet } from './wallet';
 
 export type SeededUsers = Record<TestLoginId, TestUser>;
 
 /** In order: a step may use what an earlier one created. */
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
+  seedVerifications,
   seedFriends,
   seedWallet,
   seedCalls,
   seedChats,
   seedPaymentCards,
   seedMoments,
+  seedReports,
 ];
 
 /** Fills an empty dev server. The returned users are disconnected. */

@@ -1,5 +1,5 @@
 import type { AccountServices } from '@/services/account/account-services';
-import { unwrapResponse } from '@/services/api/client';
+import { createApiClient, unwrapResponse } from '@/services/api/client';
 import { createAppServices } from '@/services/app-services';
 
 import { createMemoryPlatform } from '../stand-ins/memory-platform';
@@ -16,16 +16,11 @@ export interface TestUser {
   disconnect: () => Promise<void>;
 }
 
-/** Registers a test login through the public API, and signs it in. */
-export async function createTestUser(
+export async function registerAccount(
   apiUrl: string,
-  loginId: TestLoginId,
-): Promise<TestUser> {
-  const login = TEST_LOGINS[loginId];
-  const { displayName, username, phone, email, password } = login;
-  const platform = createMemoryPlatform();
-  const services = createAppServices({ platform, apiUrl });
-  const api = services.publicApi;
+  { displayName, username, phone, email, password }: Omit<TestLogin, 'id'>,
+): Promise<void> {
+  const api = createApiClient({ apiUrl, fetch });
 
   const { signupId } = await unwrapResponse(
     api.POST('/auth/signup', {
@@ -38,7 +33,18 @@ export async function createTestUser(
   await api.POST('/auth/verify-email', {
     body: { signupId, code: await waitForCode(apiUrl, email) },
   });
+}
 
+/** Registers a test login through the public API, and signs it in. */
+export async function createTestUser(
+  apiUrl: string,
+  loginId: TestLoginId,
+): Promise<TestUser> {
+  const login = TEST_LOGINS[loginId];
+  await registerAccount(apiUrl, login);
+
+  const platform = createMemoryPlatform();
+  const services = createAppServices({ platform, apiUrl });
   const account = await signInWithTestLogin(services, login);
 
   return { login, account, disconnect: () => services.session.stop() };

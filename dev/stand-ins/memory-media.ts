@@ -161,6 +161,11 @@ export function createMemoryMedia(): MemoryMedia {
         selection = files;
       },
       pickFromLibrary: async () => selection.map(createPickedMedia),
+      async pickPdf() {
+        const [file] = selection;
+
+        return file && { uri: createPickedMedia(file).uri, name: 'bill.pdf' };
+      },
       async captureWithCamera(options) {
         captures.push(options);
 

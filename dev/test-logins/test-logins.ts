@@ -38,6 +38,15 @@ export const TEST_LOGINS: Record<TestLoginId, TestLogin> = {
   pedro: createTestLogin('pedro', 'Pedro Alves', 'pedro', '+5581990000009'),
 };
 
+/** Signs in to the reviewer console. It has no phone, so it is not among `TEST_LOGINS`. */
+export const TEST_REVIEWER: Omit<TestLogin, 'id'> = {
+  displayName: 'Helena Rocha',
+  username: 'helena.rocha',
+  email: 'reviewer@example.com',
+  phone: '+5511990000099',
+  password: TEST_PASSWORD,
+};
+
 /** Returns the keys of the phone that the login's seeded chats are encrypted for. */
 export function importTestLoginKeys(id: TestLoginId): Promise<DeviceKeys> {
   return importDeviceKeys(exportedDeviceKeys[id], { extractable: true });

@@ -77,7 +77,8 @@ test('a double tap and a comment reach the owner, who deletes the comment', asyn
   await pressButton(viewer, 'Send comment');
   await pressButton(owner, 'Activity, 2 new');
   await owner.getByRole('button', { name: /commented: What a sky/ }).click();
-  await pressButton(owner, "Delete Bruno Lima's comment");
+  await pressButton(owner, "Options for Bruno Lima's comment");
+  await pressButton(owner, 'Delete comment');
   await pressSheetButton(owner, 'Delete');
 
   await expect(viewer.getByText('No comments yet')).toBeVisible();

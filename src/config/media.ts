@@ -6,6 +6,7 @@ export const MIME_TYPES = {
   gif: 'image/gif',
 } as const;
 
+export const PDF_MIME_TYPE = 'application/pdf';
 export const THUMBNAIL_MIME_TYPE = MIME_TYPES.photo;
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;

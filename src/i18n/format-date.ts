@@ -122,6 +122,13 @@ export function formatWaitTime(seconds: number): string {
   });
 }
 
+/** "3 hours" since `date`, and at least one minute. */
+export function formatElapsedTime(date: DateInput): string {
+  const minutes = Math.max(1, differenceInMinutes(Date.now(), date));
+
+  return formatWaitTime(minutes * SECONDS_PER_MINUTE);
+}
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }

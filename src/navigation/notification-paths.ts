@@ -12,6 +12,7 @@ const PATHS_BY_ID_FIELD = [
 /** The path for each `type` of payload that has no id. */
 const PATHS_BY_TYPE = new Map<unknown, string>([
   ['receiving_limit', 'wallet/limits'],
+  ['verification', 'me/verification'],
 ]);
 
 /** Returns the deep-link path that a tap opens, or `null` to stay on the current screen. */

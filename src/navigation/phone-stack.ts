@@ -8,6 +8,7 @@ import { chatsScreens } from './areas/chats';
 import { devicesScreens } from './areas/devices';
 import { friendsScreens } from './areas/friends';
 import { momentsScreens } from './areas/moments';
+import { verificationScreens } from './areas/verification';
 import { walletScreens } from './areas/wallet';
 import { PhoneTabs, tabPaths } from './phone-tabs';
 
@@ -24,6 +25,7 @@ export const phoneStack = createNativeStackNavigator({
         ...devicesScreens,
         ...friendsScreens,
         ...momentsScreens,
+        ...verificationScreens,
         ...walletScreens,
       },
     },

@@ -7,6 +7,7 @@ import { useLocaleSync } from '@/hooks/account/use-locale-sync';
 import { useFriendSummary } from '@/hooks/friends/use-friend-summary';
 import { useUnreadChatCount } from '@/hooks/messaging/use-unread-chat-count';
 import { useUnreadActivityCount } from '@/hooks/moments/use-moment-activity';
+import { useSettingsReturn } from '@/hooks/verification/use-settings-return';
 import { MeScreen } from '@/screens/account/me-screen';
 import { ChatsScreen } from '@/screens/chats/chats-screen';
 import { MomentsScreen } from '@/screens/moments/moments-screen';
@@ -30,6 +31,7 @@ export function PhoneTabs(): ReactElement {
   const unreadChatCount = useUnreadChatCount();
 
   useLocaleSync();
+  useSettingsReturn();
 
   return (
     <Tab.Navigator

@@ -9,6 +9,7 @@ import type { ChatsRoutes } from './areas/chats';
 import type { DevicesRoutes } from './areas/devices';
 import type { FriendsRoutes } from './areas/friends';
 import type { MomentsRoutes } from './areas/moments';
+import type { VerificationRoutes } from './areas/verification';
 import type { WalletRoutes } from './areas/wallet';
 
 export type TabRoutes = {
@@ -29,6 +30,7 @@ export type RootRoutes = {
   DevicesRoutes &
   FriendsRoutes &
   MomentsRoutes &
+  VerificationRoutes &
   PasswordResetRoutes &
   WalletRoutes;
 

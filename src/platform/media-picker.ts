@@ -1,6 +1,7 @@
+import * as DocumentPicker from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
-import { MAX_VIDEO_DURATION_SECONDS } from '@/config/media';
+import { MAX_VIDEO_DURATION_SECONDS, PDF_MIME_TYPE } from '@/config/media';
 import type { MediaPicker, PickedMedia } from './media';
 
 // Any other value makes the Android picker re-encode a GIF as a still image.
@@ -39,5 +40,14 @@ export const mediaPicker: MediaPicker = {
     });
 
     return toPickedMedia(result);
+  },
+
+  async pickPdf() {
+    const result = await DocumentPicker.getDocumentAsync({
+      type: PDF_MIME_TYPE,
+      copyToCacheDirectory: true,
+    });
+
+    return result.assets?.[0];
   },
 };

@@ -7,6 +7,12 @@ export interface PickedMedia {
   type: 'photo' | 'video';
 }
 
+/** A temporary copy of a file from the system's file picker. */
+export interface PickedPdf {
+  uri: string;
+  name: string;
+}
+
 export interface LibraryOptions {
   allowsVideo: boolean;
   maxItemCount: number;
@@ -17,11 +23,12 @@ export interface CameraOptions {
   facing: 'front' | 'back';
 }
 
-/** Both methods resolve to an empty array when the user cancels. */
+/** Each method resolves to an empty array or `undefined` when the user cancels. */
 export interface MediaPicker {
   pickFromLibrary(options: LibraryOptions): Promise<PickedMedia[]>;
   /** The caller obtains the camera permission first. */
   captureWithCamera(options: CameraOptions): Promise<PickedMedia[]>;
+  pickPdf(): Promise<PickedPdf | undefined>;
 }
 
 export interface EncodedImage extends ImageSize {

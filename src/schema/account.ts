@@ -60,6 +60,10 @@ const newPasswordSchema = string()
   .matches(/\p{L}/u, () => i18n.t('auth.validation.passwordLetter'))
   .matches(/\d/, () => i18n.t('auth.validation.passwordDigit'));
 
+const currentPasswordSchema = string().required(() =>
+  i18n.t('auth.validation.passwordRequired'),
+);
+
 function normalizeIdentifier(text: string): string {
   return emailSchema.isValidSync(text)
     ? emailSchema.cast(text)
@@ -78,12 +82,19 @@ export const signInSchema = object({
   identifier: string()
     .transform(normalizeIdentifier)
     .required(() => i18n.t('auth.validation.identifier')),
-  password: string().required(() => i18n.t('auth.validation.passwordRequired')),
+  password: currentPasswordSchema,
 });
 
 export const forgotPasswordSchema = object({ email: emailSchema });
 
 export const resetPasswordSchema = object({ password: newPasswordSchema });
+
+export const changePasswordSchema = object({
+  currentPassword: currentPasswordSchema,
+  password: newPasswordSchema,
+});
+
+export const deleteAccountSchema = object({ password: currentPasswordSchema });
 
 export const profileSchema = object({
   displayName: displayNameSchema.required(() =>

@@ -74,7 +74,7 @@ pub async fn authenticate_user(
     })
 }
 
-/// [`authenticate_user`] for a user who already has a session.
+/// [`authenticate_user`] for a user who already has a session. Fails with `wrong_password`.
 pub async fn confirm_password(
     state: &AppState,
     user_id: Uuid,
@@ -82,9 +82,14 @@ pub async fn confirm_password(
 ) -> ApiResult<PgTransaction<'static>> {
     let email = get_account(&state.db, user_id).await?.email;
 
-    Ok(authenticate_user(state, &email, password)
-        .await?
-        .transaction)
+    match authenticate_user(state, &email, password).await {
+        Ok(user) => Ok(user.transaction),
+        Err(error) if error.code == ErrorCode::InvalidCredentials => Err(ApiError::new(
+            ErrorCode::WrongPassword,
+            "password is incorrect",
+        )),
+        Err(error) => Err(error),
+    }
 }
 
 fn create_credentials_error() -> ApiError {

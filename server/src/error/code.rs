@@ -29,6 +29,7 @@ pub enum ErrorCode {
     CodeExpired,
     TooManyAttempts,
     InvalidCredentials,
+    WrongPassword,
     ChallengeExpired,
     InvalidSignature,
     DeviceRevoked,
@@ -122,7 +123,9 @@ impl ErrorCode {
             Self::SignupExpired | Self::CodeExpired => StatusCode::GONE,
             Self::InvalidCode => StatusCode::UNPROCESSABLE_ENTITY,
             Self::TooManyAttempts => StatusCode::TOO_MANY_REQUESTS,
-            Self::InvalidCredentials | Self::InvalidSignature => StatusCode::FORBIDDEN,
+            Self::InvalidCredentials | Self::WrongPassword | Self::InvalidSignature => {
+                StatusCode::FORBIDDEN
+            }
             Self::ChallengeExpired | Self::ResetLinkExpired => StatusCode::GONE,
             Self::DeviceRevoked | Self::DeviceLimitReached => StatusCode::CONFLICT,
             Self::LinkInvalid => StatusCode::UNPROCESSABLE_ENTITY,

@@ -6,7 +6,7 @@ import { logError } from '@/utils/log-error';
 import { useIsForeground } from './use-is-foreground';
 import { usePlatform } from './use-platform';
 
-interface Permission {
+export interface Permission {
   /** `null` until the system has answered. */
   status: PermissionStatus | null;
   request(): Promise<PermissionStatus>;

@@ -11,6 +11,8 @@ const initialValues = { identifier: '', password: '' };
 type SignInValues = typeof initialValues;
 
 interface SignInForm extends ApiForm<SignInValues> {
+  /** Whether the last attempt was refused because of a suspension. */
+  isSuspended: boolean;
   /** Defined while the user must choose a device to remove. */
   deviceChoice?: {
     devices: Schemas['Device'][];
@@ -24,11 +26,13 @@ export function useSignInForm(): SignInForm {
   const { session } = useAppServices();
   const [devices, setDevices] = useState<Schemas['Device'][] | null>();
   const [replacedDeviceId, setReplacedDeviceId] = useState<string>();
+  const [isSuspended, setIsSuspended] = useState(false);
 
   async function signIn(values: SignInValues): Promise<void> {
     try {
       await session.signIn({ ...signInSchema.cast(values), replacedDeviceId });
     } catch (error) {
+      setIsSuspended(hasErrorCode(error, 'account_suspended'));
       if (!hasErrorCode(error, 'device_limit_reached')) {
         throw error;
       }
@@ -49,11 +53,12 @@ export function useSignInForm(): SignInForm {
   });
 
   if (!devices) {
-    return form;
+    return { ...form, isSuspended };
   }
 
   return {
     ...form,
+    isSuspended,
     deviceChoice: {
       devices,
       selectedDeviceId: replacedDeviceId,

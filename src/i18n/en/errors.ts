@@ -22,6 +22,16 @@ export const errors = {
   signup_expired:
     'This sign-up has expired. Check your details to start again.',
   invalid_credentials: "The email, phone or password isn't right.",
+  wrong_password: "That password isn't right.",
+  account_suspended:
+    'This account is suspended for breaking the Terms. Contact support to appeal.',
+  pdf_too_large:
+    'PDFs can be up to 10 MB. Choose a smaller one, or take a photo.',
+  resubmission_too_soon: 'You can send new documents in {{waitTime}}.',
+  not_reviewer: "This account doesn't have access to the console.",
+  own_review_item:
+    'Another reviewer must decide this, because it involves you.',
+  already_decided: 'Another reviewer has already decided this.',
   challenge_expired: 'That took a while. Please sign in again.',
   device_limit_reached: 'This account has too many devices. Remove one first.',
   link_invalid:

@@ -22,6 +22,15 @@ export const errors: Catalog['errors'] = {
   code_expired: 'Esse código expirou. Peça um novo.',
   signup_expired: 'Este cadastro expirou. Confira seus dados para recomeçar.',
   invalid_credentials: 'E-mail, celular ou senha incorretos.',
+  wrong_password: 'Essa senha não está correta.',
+  account_suspended:
+    'Esta conta foi suspensa por violar os Termos. Fale com o suporte para recorrer.',
+  pdf_too_large: 'PDFs podem ter até 10 MB. Escolha um menor ou tire uma foto.',
+  resubmission_too_soon: 'Você poderá enviar novos documentos em {{waitTime}}.',
+  not_reviewer: 'Esta conta não tem acesso ao console.',
+  own_review_item:
+    'Outra pessoa precisa decidir, porque este item envolve você.',
+  already_decided: 'Outra pessoa da equipe já decidiu este item.',
   challenge_expired: 'Passou muito tempo. Entre de novo.',
   device_limit_reached: 'Esta conta tem aparelhos demais. Remova um antes.',
   link_invalid:

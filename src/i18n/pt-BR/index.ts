@@ -16,9 +16,12 @@ import { media } from './media';
 import { moments } from './moments';
 import { paymentMethods } from './payment-methods';
 import { privacy } from './privacy';
+import { reports } from './reports';
+import { review } from './review';
 import { scanner } from './scanner';
 import { splitBills } from './split-bills';
 import { tabs } from './tabs';
+import { verification } from './verification';
 import { wallet } from './wallet';
 
 export const ptBR: Catalog = {
@@ -38,8 +41,11 @@ export const ptBR: Catalog = {
   moments,
   paymentMethods,
   privacy,
+  reports,
+  review,
   scanner,
   splitBills,
   tabs,
+  verification,
   wallet,
 };

@@ -12,13 +12,13 @@ import {
 } from '@/components/modules/account/profile-summary';
 import { SignOutRow } from '@/components/modules/account/sign-out-row';
 import { FriendsLinkRow } from '@/components/modules/friends/friends-link-row';
+import { VerificationCard } from '@/components/modules/verification/verification-card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Skeleton } from '@/components/ui/skeleton';
 import { radii } from '@/config/theme';
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 import { useCurrentUser } from '@/hooks/app/use-current-user';
-import { formatPhoneNumber } from '@/utils/phone-number';
 
 export function MeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -45,13 +45,16 @@ export function MeScreen(): ReactElement {
               user={user}
               onEdit={() => navigation.navigate('EditProfile')}
             />
+            <VerificationCard status={user.verificationStatus} />
             <ListGroup>
-              <FriendsLinkRow />
               <ListRow
-                icon="grid-outline"
+                icon="aperture-outline"
                 title={t('moments.mine.title')}
                 onPress={() => navigation.navigate('MyMoments')}
               />
+              <FriendsLinkRow />
+            </ListGroup>
+            <ListGroup>
               <ListRow
                 icon="lock-closed-outline"
                 title={t('privacy.title')}
@@ -62,13 +65,11 @@ export function MeScreen(): ReactElement {
                 title={t('devices.title')}
                 onPress={() => navigation.navigate('Devices')}
               />
-            </ListGroup>
-            <ListGroup>
               <ListRow
-                icon="call-outline"
-                title={formatPhoneNumber(user.phone)}
+                icon="key-outline"
+                title={t('account.title')}
+                onPress={() => navigation.navigate('Account')}
               />
-              <ListRow icon="mail-outline" title={user.email} />
             </ListGroup>
           </>
         )}

@@ -2,20 +2,22 @@ import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormField } from '@/components/common/form-field';
 import { FormScreen } from '@/components/common/form-screen';
 import { Header } from '@/components/common/header';
+import { CredentialFields } from '@/components/modules/auth/credential-fields';
 import { DeviceLimitSheet } from '@/components/modules/auth/device-limit-sheet';
-import { verbatimInputProps } from '@/components/modules/auth/input-props';
+import { Button } from '@/components/ui/button';
 import { Link } from '@/components/ui/link';
+import { useOpenServiceLink } from '@/hooks/account/use-open-service-link';
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 import { useSignInForm } from '@/hooks/auth/use-sign-in-form';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formik, error, submit, getFieldProps, deviceChoice } =
+  const { formik, error, submit, getFieldProps, deviceChoice, isSuspended } =
     useSignInForm();
+  const openLink = useOpenServiceLink();
 
   function openForgotPassword(): void {
     const { identifier } = formik.values;
@@ -34,23 +36,18 @@ export function SignInScreen(): ReactElement {
         submitLabel={t('auth.signIn.submit')}
         submitting={formik.isSubmitting}
         error={deviceChoice ? undefined : error}
+        secondaryAction={
+          isSuspended && (
+            <Button
+              variant="text"
+              label={t('account.links.supportUrl')}
+              onPress={() => openLink('supportUrl')}
+            />
+          )
+        }
         onSubmit={submit}
       >
-        <FormField
-          {...getFieldProps('identifier')}
-          {...verbatimInputProps}
-          label={t('auth.fields.identifier')}
-          inputMode="email"
-          autoComplete="username"
-          autoFocus
-        />
-        <FormField
-          {...getFieldProps('password')}
-          {...verbatimInputProps}
-          label={t('auth.fields.password')}
-          autoComplete="current-password"
-          secureTextEntry
-        />
+        <CredentialFields getFieldProps={getFieldProps} />
         <Link
           label={t('auth.signIn.forgotPassword')}
           onPress={openForgotPassword}

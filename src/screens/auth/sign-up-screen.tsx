@@ -10,6 +10,7 @@ import {
   newPasswordInputProps,
   verbatimInputProps,
 } from '@/components/modules/auth/input-props';
+import { LegalNotice } from '@/components/modules/auth/legal-notice';
 import { SignUpHeader } from '@/components/modules/auth/sign-up-header';
 import { useSignUpForm } from '@/hooks/auth/use-sign-up-form';
 
@@ -61,6 +62,7 @@ export function SignUpScreen(): ReactElement {
           label={t('auth.fields.password')}
           hint={t('auth.fields.passwordHint')}
         />
+        <LegalNotice />
       </FormScreen>
       <DiscardGuard enabled={formik.dirty} />
     </FormikProvider>

@@ -7,10 +7,13 @@ import { QueryState } from '@/components/common/query-state';
 import { Screen } from '@/components/common/screen';
 import { AmountSkeleton } from '@/components/modules/wallet/amount-skeleton';
 import { WalletHeader } from '@/components/modules/wallet/wallet-header';
+import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/config/theme';
+import { usePlatform } from '@/hooks/app/use-platform';
 import { createStyles } from '@/hooks/use-theme';
+import { useRaiseLimit } from '@/hooks/wallet/use-raise-limit';
 import { useWallet } from '@/hooks/wallet/use-wallet';
 import { formatMoney } from '@/i18n/format-money';
 
@@ -51,11 +54,19 @@ function LimitCard({
 export function WalletLimitsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useWallet();
+  const raiseLimit = useRaiseLimit();
+  const isPhone = usePlatform().device.type !== 'desktop';
+  const canVerify = isPhone && query.data?.isVerified === false;
 
   return (
     <Screen
       scrollable
       header={<WalletHeader title={t('wallet.limits.title')} />}
+      footer={
+        canVerify && (
+          <Button label={t('verification.title')} onPress={raiseLimit} />
+        )
+      }
     >
       <QueryState query={query} skeleton={<AmountSkeleton />}>
         {(wallet) => (

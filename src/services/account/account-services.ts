@@ -19,6 +19,10 @@ import {
   startPushRegistration,
 } from '@/services/push/push-registration';
 import {
+  startVerification,
+  type VerificationService,
+} from '@/services/verification/verification-service';
+import {
   startWallet,
   type WalletService,
 } from '@/services/wallet/wallet-service';
@@ -32,6 +36,7 @@ export interface AccountServices extends AccountContext {
   messaging: Messaging;
   moments: MomentService;
   push: PushRegistration;
+  verification: VerificationService;
   wallet: WalletService;
 }
 
@@ -59,6 +64,7 @@ export async function startAccountServices(
     messaging,
     moments,
     push,
+    verification: await startVerification(context, media),
     wallet,
   };
 }

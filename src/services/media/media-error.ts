@@ -4,6 +4,7 @@ export type MediaErrorCode =
   | 'video_too_long'
   | 'media_too_large'
   | 'gif_too_large'
+  | 'pdf_too_large'
   | 'staged_file_missing';
 
 /** A failure on the device that a retry with the same file does not fix. */

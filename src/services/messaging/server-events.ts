@@ -1,4 +1,5 @@
 import type { Schemas } from '@/services/api/types';
+import { storeUsers } from '@/state/messaging-store';
 import { createTaskQueue } from '@/utils/task-queue';
 
 import { reportBackgroundError } from './background-errors';
@@ -75,6 +76,11 @@ export function subscribeToServerEvents(
   const subscriptions = [
     socket.onResynchronize(synchronizer.synchronizeAll),
     socket.on('friends:changed', refreshRelationships),
+
+    socket.on('user:changed', ({ user }) => {
+      storeUsers(store, [user]);
+      refreshRelationships();
+    }),
 
     socket.on('message:new', (message) => {
       enqueueTask(() => receiveMessage(message)).catch(reportBackgroundError);

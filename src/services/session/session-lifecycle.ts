@@ -31,6 +31,7 @@ export interface SessionLifecycle {
     user?: CurrentUser,
   ): Promise<AccountServices>;
   end(): Promise<void>;
+  forget(userId: string): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -73,9 +74,20 @@ export function createSessionLifecycle(
 
     // A phone can resume its device. The server revokes a desktop for good.
     if (platform.device.type === 'desktop') {
-      await platform.deviceKeyStore.remove(services.userId);
-      await deleteAccountStores(platform, services.userId);
+      await deleteDeviceData(services.userId);
     }
+  }
+
+  async function deleteDeviceData(userId: string): Promise<void> {
+    await platform.deviceKeyStore.remove(userId);
+    await deleteAccountStores(platform, userId);
+  }
+
+  async function forgetAccount(userId: string): Promise<void> {
+    await endSession(null);
+    // The closed socket may have ended the session first, as expired.
+    sessionStore.setState({ status: 'signed_out', reason: null }, true);
+    await deleteDeviceData(userId);
   }
 
   function expireSession(token: string): void {
@@ -139,6 +151,7 @@ export function createSessionLifecycle(
         return activateAccount(credentials, user);
       }),
     end: () => enqueueTask(signOut),
+    forget: (userId) => enqueueTask(() => forgetAccount(userId)),
     stop: () =>
       enqueueTask(async () => {
         sessionStore.setState({ status: 'restoring' }, true);

@@ -33,6 +33,8 @@ export interface SessionService {
   start(credentials: SessionCredentials): Promise<AccountServices>;
   /** Works offline: the server is told when it can be reached. */
   signOut(): Promise<void>;
+  /** Ends the session of a deleted account, and deletes its keys and stores on this device. */
+  forgetAccount(userId: string): Promise<void>;
 }
 
 export function createSessionService(
@@ -97,6 +99,7 @@ export function createSessionService(
       await platform.deviceKeyStore.save(userId, deviceKeys);
       return lifecycle.begin(credentials);
     },
+    forgetAccount: lifecycle.forget,
     async signOut() {
       await lifecycle.end();
       await revocation.revokePendingTokens();

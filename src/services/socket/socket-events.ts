@@ -15,6 +15,8 @@ export type ServerEvents = {
   'devices:changed': Schemas['DevicesChanged'];
   'split:changed': Schemas['SplitBillChanged'];
   'wallet:changed': Schemas['WalletChanged'];
+  'user:changed': Schemas['UserChanged'];
+  'verification:changed': Schemas['VerificationChanged'];
   'friends:changed': Schemas['FriendsChanged'];
   'moment:activity': Schemas['MomentActivityChanged'];
   'moment:created': Schemas['MomentCreated'];

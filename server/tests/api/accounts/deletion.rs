@@ -18,20 +18,6 @@ async fn start_with_friends() -> (TestApp, TestUser, TestUser) {
     (app, ana, bruno)
 }
 
-async fn fund_wallet(user: &TestUser, amount_cents: i64) {
-    let card = json!({ "type": "card", "number": "4242424242424242", "holderName": "Ana", "expiryMonth": 12, "expiryYear": 2035, "securityCode": "123" });
-    let method = user
-        .client
-        .post("/wallet/payment-methods", card)
-        .await
-        .expect_success();
-    let topup = json!({ "idempotencyKey": uuid::Uuid::new_v4(), "paymentMethodId": method["id"], "amountCents": amount_cents });
-    user.client
-        .post("/wallet/topups", topup)
-        .await
-        .expect_success();
-}
-
 async fn post_deletion(user: &TestUser, password: &str) -> TestResponse {
     user.client
         .post("/me/deletion", json!({ "password": password }))
@@ -49,14 +35,14 @@ async fn a_wrong_password_keeps_the_account() {
 
     let response = post_deletion(&ana, "wrong1234").await;
 
-    response.assert_error(403, "invalid_credentials");
+    response.assert_error(403, "wrong_password");
     assert_eq!(ana.client.get("/me").await.status, 200);
 }
 
 #[tokio::test]
 async fn a_balance_keeps_the_account() {
     let (_app, ana, _) = start_with_friends().await;
-    fund_wallet(&ana, 5_000).await;
+    ana.top_up(5_000).await.expect_success();
 
     let response = post_deletion(&ana, TEST_PASSWORD).await;
 
@@ -68,7 +54,7 @@ async fn a_balance_keeps_the_account() {
 #[tokio::test]
 async fn the_ledger_keeps_a_transfer_without_the_name() {
     let (app, ana, bruno) = start_with_friends().await;
-    fund_wallet(&ana, 5_000).await;
+    ana.top_up(5_000).await.expect_success();
     let transfer = json!({ "idempotencyKey": uuid::Uuid::new_v4(), "recipientId": bruno.id, "amountCents": 5_000 });
     ana.client
         .post("/wallet/transfers", transfer)

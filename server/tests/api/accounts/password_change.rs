@@ -77,7 +77,7 @@ async fn wrong_current_passwords_count_toward_the_signin_limit() {
 
     let response = change_password(&ana, "wrong1234", "maracatu9").await;
 
-    response.assert_error(403, "invalid_credentials");
+    response.assert_error(403, "wrong_password");
     post_signin(&app, &ana.email, TEST_PASSWORD)
         .await
         .assert_error(429, "too_many_attempts");

@@ -17,3 +17,9 @@ export const newPasswordInputProps = {
   secureTextEntry: true,
   autoComplete: 'new-password',
 } satisfies TextInputProps;
+
+export const currentPasswordInputProps = {
+  ...verbatimInputProps,
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+} satisfies TextInputProps;

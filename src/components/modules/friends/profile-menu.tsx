@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportSheet } from '@/components/modules/reports/report-sheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
@@ -13,16 +14,16 @@ interface Props {
   profile: Schemas['UserProfile'];
 }
 
-/** The header button with the actions that end a relationship. */
+/** The header button with the actions that end a relationship, and Report. */
 export function ProfileMenu({ profile }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { user, relationship } = profile;
   const { runAction, pendingAction } = useFriendshipAction(user.id);
-  const [sheet, setSheet] = useState<'menu' | 'unfriend' | 'block' | null>(
-    null,
-  );
+  const [sheet, setSheet] = useState<
+    'menu' | 'unfriend' | 'block' | 'report' | null
+  >(null);
 
-  if (relationship === 'self' || relationship === 'blocked') {
+  if (relationship === 'self') {
     return null;
   }
 
@@ -30,18 +31,26 @@ export function ProfileMenu({ profile }: Props): ReactElement | null {
     setSheet(null);
   }
 
-  const unfriendAction: SheetAction = {
-    label: t('friends.actions.unfriend'),
-    icon: 'person-remove-outline',
-    destructive: true,
-    onPress: () => setSheet('unfriend'),
-  };
-  const blockAction: SheetAction = {
-    label: t('friends.actions.block'),
-    icon: 'ban-outline',
-    destructive: true,
-    onPress: () => setSheet('block'),
-  };
+  const actions: (SheetAction | false)[] = [
+    relationship === 'friend' && {
+      label: t('friends.actions.unfriend'),
+      icon: 'person-remove-outline',
+      destructive: true,
+      onPress: () => setSheet('unfriend'),
+    },
+    relationship !== 'blocked' && {
+      label: t('friends.actions.block'),
+      icon: 'ban-outline',
+      destructive: true,
+      onPress: () => setSheet('block'),
+    },
+    {
+      label: t('reports.action'),
+      icon: 'flag-outline',
+      destructive: true,
+      onPress: () => setSheet('report'),
+    },
+  ];
 
   return (
     <>
@@ -54,11 +63,7 @@ export function ProfileMenu({ profile }: Props): ReactElement | null {
         visible={sheet === 'menu'}
         onClose={closeSheet}
         title={user.displayName}
-        actions={
-          relationship === 'friend'
-            ? [unfriendAction, blockAction]
-            : [blockAction]
-        }
+        actions={actions.filter((action) => action !== false)}
       />
       <ConfirmSheet
         visible={sheet === 'unfriend'}
@@ -75,6 +80,12 @@ export function ProfileMenu({ profile }: Props): ReactElement | null {
         visible={sheet === 'block'}
         onClose={closeSheet}
       />
+      {sheet === 'report' && (
+        <ReportSheet
+          target={{ type: 'user', id: user.id }}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

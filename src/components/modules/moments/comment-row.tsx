@@ -21,14 +21,14 @@ interface Props {
   text: string;
   /** The time of the comment, or its sending state. */
   status: string;
-  onDelete?(): void;
+  onOpenMenu?(): void;
 }
 
 export function CommentRow({
   author,
   text,
   status,
-  onDelete,
+  onOpenMenu,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -62,13 +62,13 @@ export function CommentRow({
         </View>
         <Text selectable>{text}</Text>
       </View>
-      {onDelete && (
+      {onOpenMenu && (
         <Pressable
-          aria-label={t('moments.comments.deleteLabel', { name })}
-          onPress={onDelete}
-          style={styles.deleteButton}
+          aria-label={t('moments.comments.options', { name })}
+          onPress={onOpenMenu}
+          style={styles.menuButton}
         >
-          <Icon name="trash-outline" size={18} color="textSecondary" />
+          <Icon name="ellipsis-horizontal" size={18} color="textSecondary" />
         </Pressable>
       )}
     </View>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
-  deleteButton: {
+  menuButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

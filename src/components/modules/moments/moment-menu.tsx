@@ -7,7 +7,7 @@ import type { Moment } from '@/services/moments/types';
 
 interface Props {
   moment: Moment;
-  onSelect(kind: 'audience' | 'deletion'): void;
+  onSelect(kind: 'audience' | 'deletion' | 'report'): void;
   onClose(): void;
 }
 
@@ -44,6 +44,12 @@ export function MomentMenu({ moment, onSelect, onClose }: Props): ReactElement {
     onPress: () =>
       navigation.navigate('UserProfile', { userId: moment.owner.id }),
   };
+  const reportAction: SheetAction = {
+    label: t('reports.action'),
+    icon: 'flag-outline',
+    destructive: true,
+    onPress: () => onSelect('report'),
+  };
 
   return (
     <ActionSheet
@@ -51,7 +57,7 @@ export function MomentMenu({ moment, onSelect, onClose }: Props): ReactElement {
       title={t('moments.card.label', { name: moment.owner.displayName })}
       actions={[
         likesAction,
-        ...(moment.sharing ? ownerActions : [profileAction]),
+        ...(moment.sharing ? ownerActions : [profileAction, reportAction]),
       ]}
       onClose={onClose}
     />

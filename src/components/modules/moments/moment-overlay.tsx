@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { MediaViewer } from '@/components/modules/media/media-viewer';
+import { ReportSheet } from '@/components/modules/reports/report-sheet';
 import { useCachedMoment } from '@/hooks/moments/use-moment';
 import { listMediaItems } from '@/services/moments/moment-media';
 
@@ -10,7 +11,7 @@ import { MomentMenu } from './moment-menu';
 
 export type OverlayRequest =
   | { kind: 'viewer'; momentId: string; itemIndex: number }
-  | { kind: 'menu' | 'audience' | 'deletion'; momentId: string };
+  | { kind: 'menu' | 'audience' | 'deletion' | 'report'; momentId: string };
 
 interface Props {
   request: OverlayRequest;
@@ -62,6 +63,13 @@ export function MomentOverlay({
       );
     case 'audience':
       return <EditAudienceSheet moments={[moment]} onClose={closeOverlay} />;
+    case 'report':
+      return (
+        <ReportSheet
+          target={{ type: 'moment', id: momentId }}
+          onClose={closeOverlay}
+        />
+      );
     case 'deletion':
       return (
         <DeleteMomentsSheet

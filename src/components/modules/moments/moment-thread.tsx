@@ -7,7 +7,6 @@ import { NextPageButton } from '@/components/common/next-page-button';
 import { Text } from '@/components/ui/text';
 import type { TextInputHandle } from '@/components/ui/text-input';
 import { spacing } from '@/config/theme';
-import { useAccount } from '@/hooks/app/use-account';
 import { useCurrentUser } from '@/hooks/app/use-current-user';
 import { useCommentForm } from '@/hooks/moments/use-comment-form';
 import { useMomentComments } from '@/hooks/moments/use-moment-lists';
@@ -15,9 +14,9 @@ import { formatTimeAgo } from '@/i18n/format-date';
 import type { Moment, MomentComment } from '@/services/moments/types';
 
 import { CommentInput } from './comment-input';
+import { CommentOverlay, type CommentOverlayRequest } from './comment-overlay';
 import { CommentRow } from './comment-row';
 import { CommentsStatus } from './comments-status';
-import { DeleteCommentSheet } from './delete-comment-sheet';
 import { MomentCard } from './moment-card';
 import { MomentOverlay, type OverlayRequest } from './moment-overlay';
 
@@ -31,14 +30,14 @@ interface Props {
 /** A Moment above its comments, newest first, and the comment input. */
 export function MomentThread({ moment, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
-  const { userId } = useAccount();
   const { data: user } = useCurrentUser();
   const query = useMomentComments(moment.id);
   const form = useCommentForm(moment.id);
   const listRef = useRef<FlashListRef<MomentComment>>(null);
   const inputRef = useRef<TextInputHandle>(null);
   const [overlay, setOverlay] = useState<OverlayRequest | null>(null);
-  const [deletedCommentId, setDeletedCommentId] = useState<string | null>(null);
+  const [commentOverlay, setCommentOverlay] =
+    useState<CommentOverlayRequest | null>(null);
 
   const { pendingComment } = form;
   const isSending =
@@ -56,20 +55,13 @@ export function MomentThread({ moment, onDeleted }: Props): ReactElement {
     });
   }
 
-  function renderComment({
-    id,
-    author,
-    text,
-    createdAt,
-  }: MomentComment): ReactElement {
-    const canDelete = [author.id, moment.owner.id].includes(userId);
-
+  function renderComment(comment: MomentComment): ReactElement {
     return (
       <CommentRow
-        author={author}
-        text={text}
-        status={formatTimeAgo(createdAt)}
-        onDelete={canDelete ? () => setDeletedCommentId(id) : undefined}
+        author={comment.author}
+        text={comment.text}
+        status={formatTimeAgo(comment.createdAt)}
+        onOpenMenu={() => setCommentOverlay({ kind: 'menu', comment })}
       />
     );
   }
@@ -117,11 +109,11 @@ export function MomentThread({ moment, onDeleted }: Props): ReactElement {
           onDeleted={onDeleted}
         />
       )}
-      {deletedCommentId !== null && (
-        <DeleteCommentSheet
-          momentId={moment.id}
-          commentId={deletedCommentId}
-          onClose={() => setDeletedCommentId(null)}
+      {commentOverlay && (
+        <CommentOverlay
+          moment={moment}
+          request={commentOverlay}
+          onChange={setCommentOverlay}
         />
       )}
     </>

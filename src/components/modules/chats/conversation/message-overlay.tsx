@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaViewer } from '@/components/modules/media/media-viewer';
+import { ReportSheet } from '@/components/modules/reports/report-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useMessageActions } from '@/hooks/messaging/use-message-actions';
 import type { ChatMessage } from '@/services/messaging/view-models';
 
-import { getSenderName } from '../message-summary';
+import { getMessageText, getSenderName } from '../message-summary';
 import { MessageActionsSheet } from '../message/message-actions-sheet';
 import { ReactionsSheet } from '../message/reactions-sheet';
 
 export type Overlay = { messageId: string } & (
-  | { type: 'actions' | 'reactions' | 'delete' }
+  | { type: 'actions' | 'reactions' | 'delete' | 'report' }
   | { type: 'viewer'; index: number }
 );
 
@@ -55,6 +56,7 @@ export function MessageOverlay({
           onReply={() => onReply(message)}
           onEdit={() => onEdit(message)}
           onDelete={() => onChange({ type: 'delete', messageId: message.id })}
+          onReport={() => onChange({ type: 'report', messageId: message.id })}
           onClose={closeOverlay}
         />
       );
@@ -63,6 +65,17 @@ export function MessageOverlay({
         <ReactionsSheet
           message={message}
           canSend={canSend}
+          onClose={closeOverlay}
+        />
+      );
+    case 'report':
+      return (
+        <ReportSheet
+          target={{
+            type: 'message',
+            id: message.id,
+            text: getMessageText(body) ?? undefined,
+          }}
           onClose={closeOverlay}
         />
       );

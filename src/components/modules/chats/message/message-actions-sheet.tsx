@@ -20,6 +20,7 @@ interface Props {
   onEdit: () => void;
   /** Asks for confirmation. */
   onDelete: () => void;
+  onReport: () => void;
   onClose: () => void;
 }
 
@@ -29,6 +30,7 @@ export function MessageActionsSheet({
   onReply,
   onEdit,
   onDelete,
+  onReport,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -88,6 +90,12 @@ export function MessageActionsSheet({
       icon: 'trash-outline',
       destructive: true,
       onPress: onDelete,
+    },
+    capabilities.canReport && {
+      label: t('reports.action'),
+      icon: 'flag-outline',
+      destructive: true,
+      onPress: onReport,
     },
   ];
   const ownReaction = message.reactions.find(({ isOwn }) => isOwn);

@@ -12,6 +12,7 @@ interface MessageCapabilities {
   /** Removes a message that the server has not stored from the send queue. */
   canDiscard: boolean;
   canDelete: boolean;
+  canReport: boolean;
 }
 
 /** `canSend` is false in a blocked chat and in a group that the user has left. */
@@ -32,6 +33,7 @@ export function getMessageCapabilities(
     canRetry: message.status === 'failed',
     canDiscard: isQueued,
     canDelete: isOwnStored,
+    canReport: isStored && !message.isOwn,
   };
 }
 

@@ -1,0 +1,41 @@
+import type { ComponentType } from 'react';
+
+import type { IconName } from '@/components/ui/icon';
+import type { Catalog } from '@/i18n/en';
+import type { Schemas } from '@/services/api/types';
+
+import { HistoryScreen } from './history-screen';
+import { ReportQueueScreen } from './report-queue-screen';
+import { VerificationQueueScreen } from './verification-queue-screen';
+
+interface ConsoleSection {
+  name: keyof Catalog['review']['sections'];
+  icon: IconName;
+  selectedIcon: IconName;
+  screen: ComponentType;
+  getCount?(summary: Schemas['ReviewSummary']): number;
+}
+
+/** In the order of the rail. The console opens on the first. */
+export const consoleSections: [ConsoleSection, ...ConsoleSection[]] = [
+  {
+    name: 'identities',
+    icon: 'shield-checkmark-outline',
+    selectedIcon: 'shield-checkmark',
+    screen: VerificationQueueScreen,
+    getCount: (summary) => summary.verificationCount,
+  },
+  {
+    name: 'reports',
+    icon: 'flag-outline',
+    selectedIcon: 'flag',
+    screen: ReportQueueScreen,
+    getCount: (summary) => summary.reportCount,
+  },
+  {
+    name: 'history',
+    icon: 'time-outline',
+    selectedIcon: 'time',
+    screen: HistoryScreen,
+  },
+];

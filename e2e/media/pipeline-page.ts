@@ -5,7 +5,7 @@ import { createMediaStaging } from '@/services/media/media-staging';
 import type { PreparedMedia } from '@/services/media/types';
 
 // Runs in the browser: the app's preparation over the real web platform.
-const staging = createMediaStaging(createWebFileStore('pipeline-test'));
+const staging = createMediaStaging(createWebFileStore('pipeline-test'), 'user');
 const preparation = createMediaPreparation(webMediaEncoder, staging);
 
 async function prepareFile(fileName: string): Promise<PreparedMedia> {

@@ -48,7 +48,7 @@ export async function startAccountServices(
   context: AccountContext,
 ): Promise<AccountServices> {
   startFriendUpdates(context);
-  const media = startMedia(context);
+  const media = await startMedia(context);
   const messaging = await startMessaging(context, media);
   const moments = await startMoments(context, media);
   startHistoryTransferUpdates(context, messaging);

@@ -10,7 +10,7 @@ const source = buildRemoteSource();
 
 function createTestCache(media = createMemoryMedia()) {
   const downloadFile = jest.fn(async (_url, _signal) => FILE_BYTES);
-  const staging = createMediaStaging(media.stagingStore);
+  const staging = createMediaStaging(media.stagingStore, 'user-ana');
   const cache = createMediaCache({
     store: media.cacheStore,
     staging,

@@ -1,5 +1,6 @@
 import { MAX_MEDIA_CACHE_SIZE_BYTES } from '@/config/media';
 import type { AccountContext } from '@/services/account/account-context';
+import { logError } from '@/utils/log-error';
 
 import { createMediaCache, type MediaCache } from './media-cache';
 import {
@@ -17,15 +18,22 @@ export interface MediaService extends MediaPreparation {
   getUri(source: MediaSource): Promise<string>;
 }
 
-export function startMedia(context: AccountContext): MediaService {
+export async function startMedia(
+  context: AccountContext,
+): Promise<MediaService> {
   const { encoder, stagingStore, cacheStore } = context.platform.media;
-  const staging = createMediaStaging(stagingStore);
+  const staging = createMediaStaging(stagingStore, context.userId);
   const { uploadMedia, downloadFile } = createMediaTransfer(context, staging);
   const cache = createMediaCache({
     store: cacheStore,
     staging,
     downloadFile,
     maxSizeBytes: MAX_MEDIA_CACHE_SIZE_BYTES,
+  });
+
+  // The app can be killed between staging a file and saving its draft.
+  await staging.deleteOrphanedFiles(context.storage).catch((error: unknown) => {
+    logError('Could not delete orphaned staged files', error);
   });
 
   context.onSignOut(async () => {

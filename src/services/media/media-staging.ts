@@ -1,20 +1,20 @@
 import type { Bytes } from '@/crypto/encoding';
 import type { FileStore } from '@/platform/media';
+import type { JsonStore } from '@/services/storage/json-store';
+
 import { getFileExtension } from './file-extension';
 import { MediaError } from './media-error';
 import type { StagedFile } from './types';
 
-/** Files between selection and upload. Whoever stages a file deletes it. */
+/** One account's files between selection and upload. Whoever stages a file deletes it. */
 export interface MediaStaging {
   copyFile(sourceUri: string, mimeType: string): Promise<StagedFile>;
   writeBytes(bytes: Bytes, mimeType: string): Promise<StagedFile>;
   readBytes(file: StagedFile): Promise<Bytes>;
   getUri(file: StagedFile): Promise<string>;
   deleteFiles(files: StagedFile[]): Promise<void>;
-}
-
-function createFileName(mimeType: string): string {
-  return `${crypto.randomUUID()}.${getFileExtension(mimeType)}`;
+  /** Deletes the files that no value in `storage` names. Call it before anything is staged. */
+  deleteOrphanedFiles(storage: JsonStore): Promise<void>;
 }
 
 function throwFileMissing(file: StagedFile): never {
@@ -24,7 +24,17 @@ function throwFileMissing(file: StagedFile): never {
   );
 }
 
-export function createMediaStaging(store: FileStore): MediaStaging {
+export function createMediaStaging(
+  store: FileStore,
+  userId: string,
+): MediaStaging {
+  // The store also holds the drafts of accounts that are signed out.
+  const namePrefix = `${userId}_`;
+
+  function createFileName(mimeType: string): string {
+    return `${namePrefix}${crypto.randomUUID()}.${getFileExtension(mimeType)}`;
+  }
+
   return {
     async copyFile(sourceUri, mimeType) {
       const name = createFileName(mimeType);
@@ -50,6 +60,22 @@ export function createMediaStaging(store: FileStore): MediaStaging {
 
     deleteFiles(files) {
       return store.deleteFiles(files.map((file) => file.name));
+    },
+
+    async deleteOrphanedFiles(storage) {
+      const names = (await store.listFiles())
+        .map((file) => file.name)
+        .filter((name) => name.startsWith(namePrefix));
+      if (names.length === 0) {
+        return;
+      }
+
+      const keys = await storage.listKeys('');
+      const values = await Promise.all(keys.map((key) => storage.get(key)));
+      const storedJson = JSON.stringify(values);
+      await store.deleteFiles(
+        names.filter((name) => !storedJson.includes(name)),
+      );
     },
   };
 }

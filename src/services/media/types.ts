@@ -3,7 +3,7 @@ import type { ImageSize } from '@/utils/image-size';
 
 export type MediaType = 'photo' | 'video' | 'gif';
 
-/** A file that waits for upload. It outlives a restart and a sign-out. */
+/** A file that waits for upload. It outlives a restart and a sign-out if `account.storage` holds it. */
 export interface StagedFile {
   name: string;
   mimeType: string;

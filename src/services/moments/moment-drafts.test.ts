@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { buildCurrentUser } from '@test/builders/accounts';
 import { errorResponse } from '@test/fake-api';
 import { serveMoments } from '@test/fake-moments';
 import { createTestServices } from '@test/test-services';
@@ -120,4 +121,26 @@ it.each([
   await runAction(drafts);
 
   expect(await app.platform.media.stagingStore.listFiles()).toEqual([]);
+});
+
+describe('at the next start', () => {
+  it('deletes staged files that never reached the draft', async () => {
+    const { app, account } = await createDraft(0);
+    await account.media.prepareMedia(app.platform.media.createPickedMedia());
+    await app.services.session.stop();
+
+    await createDraft(0, app.platform);
+
+    expect(await app.platform.media.stagingStore.listFiles()).toEqual([]);
+  });
+
+  it("keeps another account's staged files", async () => {
+    const { app } = await createDraft(1);
+    await app.services.session.signOut();
+    const user = buildCurrentUser({ id: 'user-bruno' });
+
+    await createTestServices({ platform: app.platform, user }).signIn();
+
+    expect(await app.platform.media.stagingStore.listFiles()).toHaveLength(2);
+  });
 });

@@ -2,12 +2,18 @@ import { shareMoment } from '../../dev/seed/share-moment';
 import { fillField, pressButton, pressSheetButton } from '../support/auth';
 import { captureScreen } from '../support/capture-screen';
 import { expect } from '../support/fixtures';
-import { addPhotos, failUpload, scrollFeed, test } from '../support/moments';
+import {
+  addPhotos,
+  failUpload,
+  scrollFeed,
+  test,
+  waitForFullHeightSheet,
+} from '../support/moments';
 
 test('feed and audience', async ({ seededUsers, openPhone, t }) => {
   const phone = await openPhone(seededUsers.ana, { path: 'moments' });
   const { page } = phone;
-  const firstCard = page.getByRole('article').filter({ hasText: 'Three days' });
+  const firstCard = page.getByRole('article').filter({ hasText: 'Três dias' });
   await expect(firstCard.locator('img[src^="blob:"]')).toHaveCount(3);
   await captureScreen(page, 'moments/feed');
 
@@ -19,6 +25,7 @@ test('feed and audience', async ({ seededUsers, openPhone, t }) => {
   await page
     .getByRole('radio', { name: t('moments.audience.name.except') })
     .click();
+  await waitForFullHeightSheet(page);
   await page.getByRole('checkbox', { name: 'Carla' }).click();
   await captureScreen(page, 'moments/except-list');
   await pressSheetButton(page, t('common.done'));
@@ -39,7 +46,7 @@ test('feed and audience', async ({ seededUsers, openPhone, t }) => {
   await pressSheetButton(page, t('common.cancel'));
 
   await scrollFeed(page, 960);
-  await expect(page.getByText('Counting the days')).toBeAttached();
+  await expect(page.getByText('Contando os dias')).toBeAttached();
   await shareMoment(seededUsers.bruno.account, { items: ['beach'] });
   await expect(
     page.getByRole('button', { name: t('moments.feed.newMoments') }),
@@ -60,12 +67,12 @@ test('detail, likes, activity and grids', async ({
 }) => {
   const phone = await openPhone(seededUsers.ana, { path: 'moments/activity' });
   const { page } = phone;
-  const activity = page.getByRole('button', { name: 'Take me next time!' });
+  const activity = page.getByRole('button', { name: 'Me leva na próxima!' });
   await expect(activity).toBeVisible();
   await captureScreen(page, 'moments/activity');
   await activity.click();
   await expect(
-    page.getByText('Take me next time!', { exact: true }),
+    page.getByText('Me leva na próxima!', { exact: true }),
   ).toBeAttached();
   await captureScreen(page, 'moments/detail');
   await pressButton(page, t('moments.card.likeCount', { count: 4 }));
@@ -73,11 +80,11 @@ test('detail, likes, activity and grids', async ({
   await captureScreen(page, 'moments/likes');
 
   await phone.openPath('moments/mine');
-  await expect(page.getByRole('button', { name: 'Day 40' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Dia 40' })).toBeVisible();
   await captureScreen(page, 'moments/mine');
   await pressButton(page, t('moments.mine.select'));
-  await page.getByRole('checkbox', { name: 'Day 40' }).click();
-  await page.getByRole('checkbox', { name: 'Test run' }).click();
+  await page.getByRole('checkbox', { name: 'Dia 40' }).click();
+  await page.getByRole('checkbox', { name: 'Bolo de teste' }).click();
   await captureScreen(page, 'moments/mine-selection');
   await pressButton(page, t('moments.mine.viewAs'));
   await captureScreen(page, 'moments/view-as-picker');
@@ -85,7 +92,9 @@ test('detail, likes, activity and grids', async ({
     .getByRole('dialog')
     .getByRole('button', { name: 'Bruno Lima' })
     .click();
-  await expect(page.getByRole('button', { name: 'Up at five' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Acordei às cinco' }),
+  ).toBeVisible();
   await captureScreen(page, 'moments/view-as');
 
   await phone.openPath('me/privacy');
@@ -96,7 +105,7 @@ test('detail, likes, activity and grids', async ({
     path: `users/${seededUsers.ana.account.userId}`,
   });
   await expect(
-    friend.page.getByRole('button', { name: 'Test run' }),
+    friend.page.getByRole('button', { name: 'Bolo de teste' }),
   ).toBeVisible();
   await captureScreen(friend.page, 'moments/profile');
 });
@@ -112,7 +121,7 @@ test('composer', async ({ ana, bruno, openPhone, t }) => {
   await fillField(
     page,
     t('moments.composer.caption'),
-    'Three days, no signal, best weekend of the year.',
+    'Três dias sem sinal, o melhor fim de semana do ano.',
   );
   await addPhotos(page, t, ['sunset', 'beach', 'hills', 'town']);
   await failUpload(page, 4);

@@ -9,7 +9,8 @@ import type { SeedPhotoName } from '../../dev/seed/seed-photos';
 import type { TestUser } from '../../dev/seed/test-user';
 import { pressButton } from './auth';
 import { choosePhotos } from './chats';
-import { test as base } from './fixtures';
+import { expect, test as base } from './fixtures';
+import type { TestServer } from './test-server';
 import { listStoredKeys } from './indexed-db';
 
 /** Adds Ana and her friend Bruno. */
@@ -73,4 +74,42 @@ export async function listCachedFiles(page: Page): Promise<string[]> {
   const keys = await listStoredKeys(page);
 
   return keys.filter((key) => key.startsWith('moment-'));
+}
+
+/** Inserts "Amigo 0001" and so on into the database as the user's friends. */
+export async function addGeneratedFriends(
+  server: TestServer,
+  user: TestUser,
+  friendCount: number,
+): Promise<void> {
+  await server.queryDatabase(
+    `WITH friends AS (
+       INSERT INTO users (id, username, display_name, phone, email, password_hash, locale, created_at)
+       SELECT gen_random_uuid(), 'amigo' || number, 'Amigo ' || lpad(number::text, 4, '0'),
+         '+55119' || (70000000 + number), number || '@example.com', '', 'en', now()
+       FROM generate_series(1, $2) number
+       RETURNING id
+     )
+     INSERT INTO friendships (user_id, friend_id, created_at)
+     SELECT $1::uuid, id, now() FROM friends UNION ALL SELECT id, $1::uuid, now() FROM friends`,
+    [user.account.userId, friendCount],
+  );
+}
+
+/** A click during the entrance would make the browser scroll the sheet's clipped container. */
+export async function waitForFullHeightSheet(page: Page): Promise<void> {
+  await expect(page.getByRole('dialog').last()).toBeInViewport({ ratio: 1 });
+}
+
+/** Starts on a feed whose only Moment is the user's own, shared with all friends. */
+export async function openExceptList(page: Page, t: TFunction): Promise<void> {
+  await page
+    .getByRole('article')
+    .getByRole('button', { name: t('moments.audience.name.friends') })
+    .click();
+  await page
+    .getByRole('radio', { name: t('moments.audience.name.except') })
+    .click();
+  await expect(page.getByRole('checkbox').first()).toBeAttached();
+  await waitForFullHeightSheet(page);
 }

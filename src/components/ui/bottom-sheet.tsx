@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,14 @@ import {
 } from './sheet-context';
 
 const ANIMATION_CONFIG = { duration: durationsMs.slow };
+
+const FULL_HEIGHT_PROPS: Partial<BottomSheetModalProps> = {
+  snapPoints: ['100%'],
+  enableDynamicSizing: false,
+  // Leaves vertical drags to the content's list. The handle still closes the sheet.
+  enableContentPanningGesture: false,
+  keyboardBehavior: 'extend',
+};
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +49,7 @@ export function BottomSheet({
   onClose,
   children,
   footer,
+  fullHeight,
 }: SheetContainerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -76,6 +86,7 @@ export function BottomSheet({
       handleComponent={Handle}
       style={styles.sheet}
       onDismiss={handleDismiss}
+      {...(fullHeight && FULL_HEIGHT_PROPS)}
     >
       <IsInBottomSheetContext value>
         <View
@@ -85,12 +96,18 @@ export function BottomSheet({
           onAccessibilityEscape={onClose}
           style={styles.body}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            {/* The sheet is as tall as this view, so its padding reserves the footer's height. */}
-            <View style={[styles.content, { paddingBottom: footerHeight }]}>
+          {fullHeight ? (
+            <View style={[styles.body, { paddingBottom: footerHeight }]}>
               {children}
             </View>
-          </BottomSheetScrollView>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              {/* The sheet is as tall as this view, so its padding reserves the footer's height. */}
+              <View style={[styles.content, { paddingBottom: footerHeight }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
           <View
             onLayout={({ nativeEvent }) =>
               setFooterHeight(nativeEvent.layout.height)

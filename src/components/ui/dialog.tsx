@@ -14,6 +14,7 @@ export function Dialog({
   onClose,
   children,
   footer,
+  fullHeight,
 }: SheetContainerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,7 +23,7 @@ export function Dialog({
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       <View style={styles.overlay}>
         <View onPointerDown={onClose} style={StyleSheet.absoluteFill} />
-        <View style={styles.dialog}>
+        <View style={[styles.dialog, fullHeight && styles.fullHeight]}>
           <View style={styles.closeButton}>
             <IconButton
               variant="plain"
@@ -31,9 +32,13 @@ export function Dialog({
               onPress={onClose}
             />
           </View>
-          <ScrollView contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {fullHeight ? (
+            <View style={styles.list}>{children}</View>
+          ) : (
+            <ScrollView contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
@@ -60,6 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
     boxShadow: shadows.high,
   },
+  fullHeight: { height: 720 },
   closeButton: {
     position: 'absolute',
     top: spacing.lg,
@@ -67,5 +73,6 @@ const useStyles = createStyles(({ colors }) => ({
     zIndex: 1,
   },
   content: { gap: spacing.lg, padding: spacing.xl },
+  list: { flex: 1, paddingTop: spacing.xl, paddingBottom: spacing.md },
   footer: { gap: spacing.sm, padding: spacing.xl, paddingTop: 0 },
 }));

@@ -6,6 +6,7 @@ export interface SheetContainerProps {
   onClose: () => void;
   children: ReactNode;
   footer?: ReactNode;
+  fullHeight: boolean;
 }
 
 /** The desktop shell provides `dialog`. */

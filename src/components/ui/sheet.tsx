@@ -1,10 +1,12 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/config/theme';
 
 import { BottomSheet } from './bottom-sheet';
 import { Dialog } from './dialog';
+import { IconButton } from './icon-button';
 import { SheetPresentationContext } from './sheet-context';
 import { Text } from './text';
 
@@ -16,6 +18,8 @@ interface Props {
   children?: ReactNode;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
+  /** For a list: `children` fill the sheet, scroll by themselves and add their own gutter. */
+  fullHeight?: boolean;
 }
 
 /** A bottom sheet on a phone and a dialog on the desktop. */
@@ -26,24 +30,38 @@ export function Sheet({
   description,
   children,
   footer,
+  fullHeight = false,
 }: Props): ReactElement | null {
-  const presentation = useContext(SheetPresentationContext);
-  const Container = presentation === 'dialog' ? Dialog : BottomSheet;
+  const { t } = useTranslation();
+  const isDialog = useContext(SheetPresentationContext) === 'dialog';
+  const Container = isDialog ? Dialog : BottomSheet;
 
   if (!visible) {
     return null;
   }
 
   return (
-    <Container label={title} onClose={onClose} footer={footer}>
-      <View
-        style={[styles.heading, presentation === 'dialog' && styles.inDialog]}
-      >
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text color="textSecondary">{description}</Text>
+    <Container
+      label={title}
+      onClose={onClose}
+      footer={footer}
+      fullHeight={fullHeight}
+    >
+      <View style={[styles.header, fullHeight && styles.aboveList]}>
+        <View style={[styles.heading, isDialog && styles.inDialog]}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {description !== undefined && (
+            <Text color="textSecondary">{description}</Text>
+          )}
+        </View>
+        {fullHeight && !isDialog && (
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
         )}
       </View>
       {children}
@@ -52,7 +70,9 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs },
+  header: { flexDirection: 'row', gap: spacing.md },
+  aboveList: { paddingBottom: spacing.md, paddingHorizontal: spacing.gutter },
+  heading: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   // Leaves room for the dialog's close button.
   inDialog: { paddingRight: spacing.xxl },
 });

@@ -4,6 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { difference } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useAccount } from '@/hooks/app/use-account';
@@ -27,6 +28,7 @@ interface CloseListEditor {
   saveMutation: UseMutationResult<unknown, Error, void>;
 }
 
+const PAGE_SIZE = 100;
 const NO_CHANGES: CloseListChanges = { addUserIds: [], removeUserIds: [] };
 
 async function listCloseFriends(
@@ -34,17 +36,15 @@ async function listCloseFriends(
   cursor?: string,
 ): Promise<Schemas['UserSummary'][]> {
   const { items, nextCursor } = await unwrapResponse(
-    api.GET('/friends', { params: { query: { closeOnly: true, cursor } } }),
+    api.GET('/friends', {
+      params: { query: { closeOnly: true, cursor, limit: PAGE_SIZE } },
+    }),
   );
   const users = items.map((friend) => friend.user);
 
   return nextCursor
     ? [...users, ...(await listCloseFriends(api, nextCursor))]
     : users;
-}
-
-function excludeIds(ids: string[], excludedIds: string[]): string[] {
-  return ids.filter((id) => !excludedIds.includes(id));
 }
 
 /** Holds the edit as a difference, so that saving it keeps a change made on another device. */
@@ -69,13 +69,13 @@ export function useCloseListEditor(): CloseListEditor {
   return {
     query,
     selectedIds: [
-      ...excludeIds(savedIds, changes.removeUserIds),
-      ...excludeIds(changes.addUserIds, savedIds),
+      ...difference(savedIds, changes.removeUserIds),
+      ...difference(changes.addUserIds, savedIds),
     ],
     setSelectedIds: (userIds) =>
       setChanges({
-        addUserIds: excludeIds(userIds, savedIds),
-        removeUserIds: excludeIds(savedIds, userIds),
+        addUserIds: difference(userIds, savedIds),
+        removeUserIds: difference(savedIds, userIds),
       }),
     hasChanges: changes.addUserIds.length + changes.removeUserIds.length > 0,
     saveMutation,

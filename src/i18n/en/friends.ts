@@ -67,7 +67,6 @@ export const friends = {
   },
   picker: {
     remove: 'Remove {{name}}',
-    excluded: 'Already added',
     limit_one: 'You can choose only one person.',
     limit_other: 'You can choose up to {{count}} people.',
   },

@@ -71,7 +71,6 @@ export const friends: Catalog['friends'] = {
   },
   picker: {
     remove: 'Remover {{name}}',
-    excluded: 'Já faz parte',
     limit_one: 'Você só pode escolher uma pessoa.',
     limit_other: 'Você pode escolher até {{count}} pessoas.',
   },

@@ -21,7 +21,7 @@ async function renderPicker(props) {
   );
   await app.signIn();
   await app.renderComponent(
-    <FriendPicker inline selectedIds={[]} onChange={onChange} {...props} />,
+    <FriendPicker selectedIds={[]} onChange={onChange} {...props} />,
   );
   return onChange;
 }

@@ -2,10 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListSkeleton } from '@/components/common/list-skeleton';
-import { NextPageButton } from '@/components/common/next-page-button';
 import { PagedList } from '@/components/common/paged-list';
-import { QueryState } from '@/components/common/query-state';
 import { UserRow } from '@/components/common/user-row';
 import { SearchField } from '@/components/ui/search-field';
 import { showToast } from '@/components/ui/toast';
@@ -23,20 +20,16 @@ interface Props {
   onChange(selectedIds: string[]): void;
   /** Users among `selectedIds` who may not be on the first page of friends. */
   preselectedUsers?: User[];
-  excludedIds?: string[];
   maxCount?: number;
-  /** For a parent that scrolls and has a gutter, such as a sheet. Otherwise the picker fills its parent. */
-  inline?: boolean;
   onAddFriends?(): void;
 }
 
+/** A searchable list of checkboxes that fills its parent. */
 export function FriendPicker({
   selectedIds,
   onChange,
   preselectedUsers = [],
-  excludedIds = [],
   maxCount = Infinity,
-  inline = false,
   onAddFriends,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -64,24 +57,8 @@ export function FriendPicker({
     }
   }
 
-  function renderRow({ user }: Schemas['Friend']): ReactElement {
-    return excludedIds.includes(user.id) ? (
-      <UserRow user={user} description={t('friends.picker.excluded')} />
-    ) : (
-      <UserRow
-        user={user}
-        selected={selectedIds.includes(user.id)}
-        onPress={() => toggleUser(user)}
-      />
-    );
-  }
-
-  const emptyState = (
-    <FriendsEmptyState searchText={searchText} onAddFriends={onAddFriends} />
-  );
-
   return (
-    <View style={inline ? styles.inline : styles.filled}>
+    <View style={styles.picker}>
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
@@ -91,32 +68,28 @@ export function FriendPicker({
       {selectedUsers.length > 0 && (
         <SelectedUserStrip users={selectedUsers} onRemove={toggleUser} />
       )}
-      {inline ? (
-        <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
-          {(friends) => (
-            <>
-              {friends.length === 0 && emptyState}
-              {friends.map((friend) => (
-                <View key={friend.user.id}>{renderRow(friend)}</View>
-              ))}
-              <NextPageButton query={query} />
-            </>
-          )}
-        </QueryState>
-      ) : (
-        <PagedList
-          query={query}
-          getKey={(friend) => friend.user.id}
-          renderRow={renderRow}
-          emptyState={emptyState}
-        />
-      )}
+      <PagedList
+        query={query}
+        getKey={(friend) => friend.user.id}
+        renderRow={({ user }) => (
+          <UserRow
+            user={user}
+            selected={selectedIds.includes(user.id)}
+            onPress={() => toggleUser(user)}
+          />
+        )}
+        emptyState={
+          <FriendsEmptyState
+            searchText={searchText}
+            onAddFriends={onAddFriends}
+          />
+        }
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  filled: { flex: 1 },
-  inline: { marginHorizontal: -spacing.gutter },
+  picker: { flex: 1 },
   search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

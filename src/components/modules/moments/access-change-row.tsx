@@ -1,9 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UserRow } from '@/components/common/user-row';
-import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
@@ -20,7 +20,6 @@ const AVATAR_SIZE = 26;
 const AVATAR_BORDER_WIDTH = 2;
 const AVATAR_OVERLAP = 8;
 const MAX_NAMED_COUNT = 2;
-const NAMES_PAGE_SIZE = 50;
 
 interface Props {
   change: 'gains' | 'loses';
@@ -31,7 +30,7 @@ interface Props {
 export function AccessChangeRow({ change, users }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [listedCount, setListedCount] = useState(0);
+  const [isListVisible, setIsListVisible] = useState(false);
   const count = users.length;
   const isGain = change === 'gains';
 
@@ -48,7 +47,7 @@ export function AccessChangeRow({ change, users }: Props): ReactElement | null {
     <>
       <Pressable
         feedback="highlight"
-        onPress={() => setListedCount(NAMES_PAGE_SIZE)}
+        onPress={() => setIsListVisible(true)}
         style={styles.row}
       >
         <View style={styles.avatars}>
@@ -67,34 +66,20 @@ export function AccessChangeRow({ change, users }: Props): ReactElement | null {
         <Icon name="chevron-forward" size={16} />
       </Pressable>
       <Sheet
-        visible={listedCount > 0}
+        fullHeight
+        visible={isListVisible}
         title={t(
           isGain
             ? 'moments.audience.gainedTitle'
             : 'moments.audience.lostTitle',
         )}
-        onClose={() => setListedCount(0)}
-        footer={
-          <Button
-            variant="secondary"
-            label={t('common.back')}
-            onPress={() => setListedCount(0)}
-          />
-        }
+        onClose={() => setIsListVisible(false)}
       >
-        <View style={styles.names}>
-          {users.slice(0, listedCount).map((user) => (
-            <UserRow key={user.id} user={user} />
-          ))}
-          {count > listedCount && (
-            <Button
-              variant="text"
-              size="small"
-              label={t('common.showMore')}
-              onPress={() => setListedCount(listedCount + NAMES_PAGE_SIZE)}
-            />
-          )}
-        </View>
+        <FlashList
+          data={users}
+          keyExtractor={(user) => user.id}
+          renderItem={({ item }) => <UserRow user={item} />}
+        />
       </Sheet>
     </>
   );
@@ -116,5 +101,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
   },
   text: { flex: 1, paddingVertical: spacing.xs },
-  names: { marginHorizontal: -spacing.gutter },
 }));

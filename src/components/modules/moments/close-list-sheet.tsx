@@ -18,6 +18,7 @@ export function CloseListSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Sheet
       visible
+      fullHeight
       title={t('friends.closeList.title')}
       description={t('friends.closeList.description')}
       onClose={onClose}
@@ -31,10 +32,9 @@ export function CloseListSheet({ onClose }: { onClose(): void }): ReactElement {
         />
       }
     >
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
+      <QueryState query={query} skeleton={<ListSkeleton />}>
         {(users) => (
           <FriendPicker
-            inline
             selectedIds={selectedIds}
             preselectedUsers={users}
             onChange={setSelectedIds}

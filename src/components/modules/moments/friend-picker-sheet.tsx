@@ -34,6 +34,7 @@ export function FriendPickerSheet({
   return (
     <Sheet
       visible
+      fullHeight
       {...sheetProps}
       footer={
         <SheetSubmit
@@ -45,7 +46,6 @@ export function FriendPickerSheet({
       }
     >
       <FriendPicker
-        inline
         selectedIds={selectedIds}
         preselectedUsers={initialUsers}
         maxCount={MAX_EXCLUDED_USER_COUNT}

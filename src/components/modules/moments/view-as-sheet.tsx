@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ListSkeleton } from '@/components/common/list-skeleton';
-import { NextPageButton } from '@/components/common/next-page-button';
-import { QueryState } from '@/components/common/query-state';
+import { PagedList } from '@/components/common/paged-list';
 import { UserRow } from '@/components/common/user-row';
 import { FriendsEmptyState } from '@/components/modules/friends/friends-empty-state';
 import { SearchField } from '@/components/ui/search-field';
@@ -26,6 +24,7 @@ export function ViewAsSheet({ onSelect, onClose }: Props): ReactElement {
   return (
     <Sheet
       visible
+      fullHeight
       title={t('moments.mine.viewAs')}
       description={t('moments.mine.viewAsDescription')}
       onClose={onClose}
@@ -34,29 +33,20 @@ export function ViewAsSheet({ onSelect, onClose }: Props): ReactElement {
         value={searchText}
         placeholder={t('friends.list.search')}
         onChangeText={setSearchText}
+        style={styles.search}
       />
-      <View style={styles.list}>
-        <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
-          {(friends) =>
-            friends.length === 0 ? (
-              <FriendsEmptyState searchText={searchText} />
-            ) : (
-              friends.map(({ user }) => (
-                <UserRow
-                  key={user.id}
-                  user={user}
-                  onPress={() => onSelect(user)}
-                />
-              ))
-            )
-          }
-        </QueryState>
-        <NextPageButton query={query} />
-      </View>
+      <PagedList
+        query={query}
+        getKey={(friend) => friend.user.id}
+        renderRow={({ user }) => (
+          <UserRow user={user} onPress={() => onSelect(user)} />
+        )}
+        emptyState={<FriendsEmptyState searchText={searchText} />}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.gutter },
+  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

@@ -48,8 +48,12 @@ export function serveMoments(
   }));
   api.on('POST', '/moments/revalidate', ({ body }) => {
     const kept = server.moments.filter(({ id }) => body.momentIds.includes(id));
+    const range = body.feedRange;
     const added = difference(server.moments, kept).filter(
-      ({ createdAt }) => createdAt >= (body.feedSince ?? ''),
+      ({ createdAt }) =>
+        range &&
+        createdAt >= (range.since ?? createdAt) &&
+        createdAt <= (range.until ?? createdAt),
     );
 
     return {

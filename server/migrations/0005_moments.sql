@@ -24,6 +24,7 @@ CREATE TABLE moments (
 );
 
 CREATE INDEX moments_owner_idx ON moments (owner_id, created_at DESC, id DESC);
+CREATE INDEX moments_created_idx ON moments (created_at, id);
 
 CREATE TABLE moment_reactions (
     id uuid PRIMARY KEY,
@@ -111,13 +112,12 @@ CROSS JOIN LATERAL (
     FROM list_audience_members(moment.owner_id, moment.audience, moment.except_user_ids)
 ) viewer;
 
--- One row per reaction and user who sees it: a viewer of the Moment sees the reactions of
--- its owner, their own, and those of their friends.
+-- One row per reaction and user who sees it: a viewer of the Moment sees the reactions of its
+-- owner, their own, and those of friends whom they share with the owner. Nobody sees a reaction
+-- that the owner cannot see and delete.
 CREATE VIEW visible_moment_reactions AS
 SELECT moment.viewer_id, moment.owner_id AS moment_owner_id, reaction.*
 FROM visible_moments moment
 JOIN moment_reactions reaction ON reaction.moment_id = moment.id
 WHERE reaction.author_id IN (moment.owner_id, moment.viewer_id)
-    OR EXISTS (
-        SELECT FROM friendships WHERE user_id = moment.viewer_id AND friend_id = reaction.author_id
-    );
+    OR are_friends(moment.viewer_id, reaction.author_id) AND are_friends(moment.owner_id, reaction.author_id);

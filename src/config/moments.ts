@@ -4,3 +4,5 @@ export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_SELECTED_MOMENT_COUNT = 100;
 /** The limit of an except list and of the Hide-from list. */
 export const MAX_EXCLUDED_USER_COUNT = 1000;
+/** The newest feed Moments, which are readable offline. */
+export const MAX_OFFLINE_MOMENT_COUNT = 200;

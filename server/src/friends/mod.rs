@@ -4,6 +4,7 @@ mod blocks;
 mod close_list;
 mod erasure;
 mod friendships;
+mod profiles;
 mod push;
 mod relationship;
 mod requests;
@@ -32,7 +33,8 @@ impl ServerEvent for FriendsChanged {
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .routes(routes!(relationship::get_user_profile))
+        .routes(routes!(profiles::get_user_profile))
+        .routes(routes!(profiles::list_user_profiles))
         .routes(routes!(friendships::list_friends))
         .routes(routes!(friendships::get_friend_summary))
         .routes(routes!(friendships::remove_friend))

@@ -2,7 +2,8 @@ use serde::{Deserialize, Serialize};
 use serde_json::json;
 use uuid::Uuid;
 
-use super::relationship::{Relationship, RelationshipChange, find_profile};
+use super::profiles::{Relationship, list_profiles};
+use super::relationship::RelationshipChange;
 use crate::jobs::Job;
 use crate::locale::Locale;
 use crate::push::{PushNotification, push_to_users};
@@ -55,7 +56,9 @@ impl Job for FriendPushJob {
     const KIND: &str = "friend_push";
 
     async fn run(self, state: AppState) -> anyhow::Result<()> {
-        let sender = find_profile(&state.db, self.recipient_id, self.sender_id).await?;
+        let sender = list_profiles(&state.db, self.recipient_id, &[self.sender_id])
+            .await?
+            .pop();
         let expected_relationship = self.kind.get_expected_relationship();
         let Some(sender) = sender.filter(|sender| sender.relationship == expected_relationship)
         else {

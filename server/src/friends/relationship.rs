@@ -1,104 +1,14 @@
-//! How two users are related, and the transaction in which that changes.
+//! The transaction in which the relationship between two users changes.
 
-use axum::extract::State;
-use serde::Serialize;
-use sqlx::{PgExecutor, PgTransaction};
-use utoipa::ToSchema;
+use sqlx::PgTransaction;
 use uuid::Uuid;
 
 use super::FriendsChanged;
-use crate::auth::AuthenticatedDevice;
+use super::profiles::{Relationship, UserProfile, load_profile};
 use crate::error::{ApiError, ApiResult};
-use crate::extract::{Json, Path};
-use crate::moments::MomentsChanged;
+use crate::moments::{MomentsChanged, list_mutual_reaction_viewer_ids};
 use crate::state::AppState;
-use crate::users::UserSummary;
 use crate::users::queries::lock_users;
-
-/// Another user's relationship to the caller.
-#[derive(Clone, Copy, PartialEq, Serialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "snake_case")]
-#[sqlx(type_name = "text", rename_all = "snake_case")]
-pub enum Relationship {
-    #[serde(rename = "self")]
-    #[sqlx(rename = "self")]
-    SameUser,
-    None,
-    RequestSent,
-    RequestReceived,
-    Friend,
-    /// The caller has blocked the user.
-    Blocked,
-    /// The user has blocked the caller, or is suspended or deleted.
-    Unavailable,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct UserProfile {
-    pub user: UserSummary,
-    pub relationship: Relationship,
-    /// Whether the user is on the caller's close list.
-    pub is_close_friend: bool,
-}
-
-#[utoipa::path(
-    get,
-    path = "/users/{userId}/profile",
-    tag = "friends",
-    params(("userId" = Uuid, Path)),
-    responses((status = 200, body = UserProfile))
-)]
-pub async fn get_user_profile(
-    State(state): State<AppState>,
-    caller: AuthenticatedDevice,
-    Path(user_id): Path<Uuid>,
-) -> ApiResult<Json<UserProfile>> {
-    Ok(Json(
-        load_profile(&state.db, caller.user_id, user_id).await?,
-    ))
-}
-
-pub(super) async fn load_profile(
-    executor: impl PgExecutor<'_>,
-    caller_id: Uuid,
-    user_id: Uuid,
-) -> ApiResult<UserProfile> {
-    find_profile(executor, caller_id, user_id)
-        .await?
-        .ok_or_else(|| ApiError::not_found("user"))
-}
-
-pub(super) async fn find_profile(
-    executor: impl PgExecutor<'_>,
-    caller_id: Uuid,
-    user_id: Uuid,
-) -> sqlx::Result<Option<UserProfile>> {
-    sqlx::query_as!(
-        UserProfile,
-        r#"SELECT to_user_summary(users) AS "user!: UserSummary",
-               CASE
-                   WHEN users.id = $1 THEN 'self'
-                   WHEN friendship.user_id IS NOT NULL THEN 'friend'
-                   WHEN EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2)
-                       THEN 'blocked'
-                   WHEN is_blocked_between($1, $2) OR NOT users.is_active THEN 'unavailable'
-                   WHEN EXISTS (SELECT FROM friend_requests WHERE requester_id = $1 AND addressee_id = $2)
-                       THEN 'request_sent'
-                   WHEN EXISTS (SELECT FROM friend_requests WHERE requester_id = $2 AND addressee_id = $1)
-                       THEN 'request_received'
-                   ELSE 'none'
-               END AS "relationship!: Relationship",
-               coalesce(friendship.is_close, false) AS "is_close_friend!"
-           FROM users
-           LEFT JOIN friendships friendship ON friendship.user_id = $1 AND friendship.friend_id = $2
-           WHERE users.id = $2"#,
-        caller_id,
-        user_id,
-    )
-    .fetch_optional(executor)
-    .await
-}
 
 /// A transaction that holds both users' row locks, and tells them what changed after it commits.
 pub(super) struct RelationshipChange {
@@ -107,6 +17,7 @@ pub(super) struct RelationshipChange {
     pub previous: Relationship,
     pub caller_id: Uuid,
     pub user_id: Uuid,
+    previous_reaction_viewer_ids: Vec<Uuid>,
 }
 
 impl RelationshipChange {
@@ -123,12 +34,15 @@ impl RelationshipChange {
         let previous = load_profile(&mut *transaction, caller_id, user_id)
             .await?
             .relationship;
+        let previous_reaction_viewer_ids =
+            list_mutual_reaction_viewer_ids(&mut *transaction, [caller_id, user_id]).await?;
 
         Ok(Self {
             transaction,
             previous,
             caller_id,
             user_id,
+            previous_reaction_viewer_ids,
         })
     }
 
@@ -161,17 +75,27 @@ impl RelationshipChange {
     /// Returns the user's profile as the caller sees it after the change.
     pub async fn commit(mut self, state: &AppState) -> ApiResult<UserProfile> {
         let profile = load_profile(&mut *self.transaction, self.caller_id, self.user_id).await?;
+        let user_ids = [self.caller_id, self.user_id];
+        let reaction_viewer_ids =
+            list_mutual_reaction_viewer_ids(&mut *self.transaction, user_ids).await?;
         self.transaction.commit().await?;
 
         if profile.relationship == self.previous {
             return Ok(profile);
         }
 
-        let user_ids = [self.caller_id, self.user_id];
         state.realtime.emit_to_users(&user_ids, &FriendsChanged {});
-        // A friendship affects only what these two see: each other's Moments and reactions.
+
+        // The friendship also shows their reactions to each other's Moments to mutual friends.
         if [self.previous, profile.relationship].contains(&Relationship::Friend) {
-            state.realtime.emit_to_users(&user_ids, &MomentsChanged {});
+            let mut viewer_ids = self.previous_reaction_viewer_ids;
+            viewer_ids.extend(reaction_viewer_ids);
+            viewer_ids.extend(user_ids);
+            viewer_ids.sort_unstable();
+            viewer_ids.dedup();
+            state
+                .realtime
+                .emit_to_users(&viewer_ids, &MomentsChanged {});
         }
 
         Ok(profile)

@@ -6,8 +6,9 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::friendships::create_friendship;
+use super::profiles::{Relationship, UserProfile};
 use super::push::{FriendPushJob, FriendPushKind};
-use super::relationship::{Relationship, RelationshipChange, UserProfile};
+use super::relationship::RelationshipChange;
 use super::require_not_blocked;
 use crate::auth::AuthenticatedDevice;
 use crate::error::{ApiError, ApiResult};

@@ -5,7 +5,8 @@ use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::moment::{Moment, MomentKey, load_moment_page, load_moments};
+use super::feed_keys::{list_feed_keys, merge_friend_timelines};
+use super::moment::{Moment, load_moment_page, load_moments};
 use crate::auth::AuthenticatedDevice;
 use crate::error::ApiResult;
 use crate::extract::{Json, Query};
@@ -22,8 +23,15 @@ pub struct MomentRevalidationRequest {
     /// The Moments that the device holds.
     #[schema(max_items = 300)]
     moment_ids: Vec<Uuid>,
-    /// The `createdAt` of the oldest cached feed Moment. Omit it if no older page exists.
-    feed_since: Option<DateTime<Utc>>,
+    /// The part of the feed in which to look for added Moments. Without it, none is reported.
+    feed_range: Option<FeedRange>,
+}
+
+/// Inclusive bounds on `createdAt`. An omitted bound is open.
+#[derive(Deserialize, ToSchema)]
+pub struct FeedRange {
+    since: Option<DateTime<Utc>>,
+    until: Option<DateTime<Utc>>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -32,7 +40,7 @@ pub struct MomentRevalidation {
     /// The current state of the requested Moments that are still visible.
     moments: Vec<Moment>,
     removed_ids: Vec<Uuid>,
-    /// Feed Moments since `feedSince` that were not requested, newest first.
+    /// Feed Moments within `feedRange` that were not requested, newest first.
     added_moments: Vec<Moment>,
     /// Whether more Moments were added than `addedMoments` holds.
     is_feed_truncated: bool,
@@ -51,14 +59,7 @@ pub async fn list_feed(
     caller: AuthenticatedDevice,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Moment>>> {
-    let keys = list_feed_keys(
-        &state.db,
-        caller.user_id,
-        None,
-        &page.cursor,
-        page.get_fetch_count(),
-    )
-    .await?;
+    let keys = list_feed_keys(&state.db, caller.user_id, &page).await?;
 
     Ok(Json(
         load_moment_page(&state.db, caller.user_id, keys, &page).await?,
@@ -79,21 +80,14 @@ pub async fn revalidate_moments(
 ) -> ApiResult<Json<MomentRevalidation>> {
     let MomentRevalidationRequest {
         moment_ids: cached_ids,
-        feed_since,
+        feed_range,
     } = request;
     check_item_count("momentIds", cached_ids.len(), 0..=MAX_REVALIDATED_COUNT)?;
 
-    let fetch_count = (cached_ids.len() + MAX_ADDED_COUNT + 1) as i64;
-    let keys = list_feed_keys(
-        &state.db,
-        caller.user_id,
-        feed_since,
-        &Cursor::default(),
-        fetch_count,
-    )
-    .await?;
-    let mut added_ids: Vec<Uuid> = keys.iter().map(|key| key.id).collect();
-    added_ids.retain(|id| !cached_ids.contains(id));
+    let mut added_ids = match feed_range {
+        Some(range) => list_added_ids(&state.db, caller.user_id, &range, &cached_ids).await?,
+        None => Vec::new(),
+    };
     let is_feed_truncated = added_ids.len() > MAX_ADDED_COUNT;
     added_ids.truncate(MAX_ADDED_COUNT);
 
@@ -114,58 +108,22 @@ pub async fn revalidate_moments(
     }))
 }
 
-/// The newest `fetch_count` Moments can only belong to the `fetch_count` friends with the newest
-/// Moments. Finding those friends takes one index lookup each, whatever the cursor's depth.
-async fn list_feed_keys(
+/// Lists the newest uncached Moments in `range`: enough to tell whether they exceed `MAX_ADDED_COUNT`.
+async fn list_added_ids(
     db: &PgPool,
     viewer_id: Uuid,
-    since: Option<DateTime<Utc>>,
-    cursor: &Cursor,
-    fetch_count: i64,
-) -> sqlx::Result<Vec<MomentKey>> {
-    sqlx::query_as!(
-        MomentKey,
-        r#"WITH moments_in_range AS NOT MATERIALIZED (
-               SELECT * FROM moments
-               WHERE created_at >= coalesce($2::timestamptz, '-infinity') AND (created_at, id) < ($3, $4)
-           ),
-           recent_friends AS (
-               SELECT friend.*
-               FROM permitted_friends friend
-               CROSS JOIN LATERAL (
-                   SELECT id, created_at FROM moments_in_range
-                   WHERE owner_id = friend.owner_id
-                       AND is_in_audience($1, friend.is_close, audience, except_user_ids)
-                   ORDER BY created_at DESC, id DESC
-                   LIMIT 1
-               ) newest
-               WHERE friend.viewer_id = $1
-               ORDER BY newest.created_at DESC, newest.id DESC
-               LIMIT $5
-           )
-           SELECT moment.id AS "id!", moment.created_at AS "created_at!"
-           FROM recent_friends friend
-           CROSS JOIN LATERAL (
-               SELECT id, created_at FROM moments_in_range
-               WHERE owner_id = friend.owner_id
-                   AND is_in_audience($1, friend.is_close, audience, except_user_ids)
-               ORDER BY created_at DESC, id DESC
-               LIMIT $5
-           ) moment
-           UNION ALL (
-               SELECT id, created_at FROM moments_in_range
-               WHERE owner_id = $1
-               ORDER BY created_at DESC, id DESC
-               LIMIT $5
-           )
-           ORDER BY "created_at!" DESC, "id!" DESC
-           LIMIT $5"#,
-        viewer_id,
-        since,
-        cursor.timestamp,
-        cursor.id,
-        fetch_count,
-    )
-    .fetch_all(db)
-    .await
+    range: &FeedRange,
+    cached_ids: &[Uuid],
+) -> sqlx::Result<Vec<Uuid>> {
+    let cursor = range
+        .until
+        .map_or_else(Cursor::default, |timestamp| Cursor {
+            timestamp,
+            id: Uuid::max(),
+        });
+    let fetch_count = (cached_ids.len() + MAX_ADDED_COUNT + 1) as i64;
+    let keys = merge_friend_timelines(db, viewer_id, range.since, &cursor, fetch_count).await?;
+    let ids = keys.iter().map(|key| key.id);
+
+    Ok(ids.filter(|id| !cached_ids.contains(id)).collect())
 }

@@ -7,6 +7,7 @@ mod comments;
 mod erasure;
 mod events;
 mod feed;
+mod feed_keys;
 mod likes;
 mod media_items;
 mod moment;
@@ -25,7 +26,9 @@ pub use events::{MomentActivityChanged, MomentCreated, MomentReactionsChanged, M
 pub use publishing::delete_owned_moments;
 pub use push::{MomentPushJob, ReactionPushJob};
 pub use reactions::delete_reaction;
-pub use visibility::{VisibilityChange, VisibilityScope, can_view_moment};
+pub use visibility::{
+    VisibilityChange, VisibilityScope, can_view_moment, list_mutual_reaction_viewer_ids,
+};
 
 use crate::state::AppState;
 

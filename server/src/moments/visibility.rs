@@ -49,6 +49,22 @@ pub(super) async fn list_viewer_ids(
     .await
 }
 
+/// Lists everyone who sees a reaction of either user to a Moment of the other.
+pub async fn list_mutual_reaction_viewer_ids(
+    executor: impl PgExecutor<'_>,
+    [first_user_id, second_user_id]: [Uuid; 2],
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        r#"SELECT DISTINCT viewer_id AS "viewer_id!"
+           FROM visible_moment_reactions
+           WHERE moment_owner_id IN ($1, $2) AND author_id IN ($1, $2) AND author_id <> moment_owner_id"#,
+        first_user_id,
+        second_user_id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
 /// The owner's Moments whose visibility a change can affect.
 pub enum VisibilityScope<'a> {
     /// For a change to these Moments themselves.

@@ -11,9 +11,9 @@ function createApp() {
   app.api.on('GET', '/users/search', ({ query }) =>
     query.query === 'bruno' ? [buildUserSummary()] : [],
   );
-  app.api.on('GET', '/users/{userId}/profile', () =>
+  app.api.on('POST', '/users/profiles', () => [
     buildUserProfile({ relationship }),
-  );
+  ]);
   app.api.on('PUT', '/friend-requests/{userId}', () => {
     relationship = 'request_sent';
   });

@@ -10,6 +10,8 @@ const GROUP_SEPARATOR = '~';
 export interface MediaCache {
   /** Returns a local URI, and downloads the file if it is not cached. */
   getUri(source: RemoteMediaSource): Promise<string>;
+  /** Downloads the file if it is not cached, and returns its size in bytes. */
+  prefetchFile(source: RemoteMediaSource): Promise<number>;
   /** Caches the plaintext `file` as `source`, so that a sender does not download its own upload. */
   addStagedFile(source: RemoteMediaSource, file: StagedFile): Promise<void>;
   listGroups(): Promise<string[]>;
@@ -134,21 +136,26 @@ export function createMediaCache({
     await deleteFiles([...index.keys()].filter(isMatch));
   }
 
+  function downloadIfMissing(source: RemoteMediaSource): Promise<void> {
+    const name = getFileName(source);
+
+    // The lookup is part of the write, so that a concurrent deletion aborts the download.
+    return writeOnce(name, async (signal) => {
+      if ((await store.getUri(name)) !== null) {
+        return markUsed(name);
+      }
+
+      const body = await downloadFile(source.url, signal);
+      const bytes = source.decrypt ? await source.decrypt(body) : body;
+      await store.writeBytes(name, bytes, source.mimeType);
+      await addToIndex(name, bytes.length);
+    });
+  }
+
   return {
     async getUri(source) {
       const name = getFileName(source);
-
-      // The lookup is part of the write, so that a concurrent deletion aborts the download.
-      await writeOnce(name, async (signal) => {
-        if ((await store.getUri(name)) !== null) {
-          return markUsed(name);
-        }
-
-        const body = await downloadFile(source.url, signal);
-        const bytes = source.decrypt ? await source.decrypt(body) : body;
-        await store.writeBytes(name, bytes, source.mimeType);
-        await addToIndex(name, bytes.length);
-      });
+      await downloadIfMissing(source);
 
       const uri = await store.getUri(name);
       if (uri === null) {
@@ -156,6 +163,16 @@ export function createMediaCache({
       }
 
       return uri;
+    },
+
+    async prefetchFile(source) {
+      const name = getFileName(source);
+      const index = await getIndex();
+      if (!index.has(name)) {
+        await downloadIfMissing(source);
+      }
+
+      return index.get(name) ?? 0;
     },
 
     addStagedFile(source, file) {

@@ -1,11 +1,11 @@
 import { mapValues } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { MAX_OFFLINE_MOMENT_COUNT } from '@/config/moments';
 import type { AccountContext } from '@/services/account/account-context';
 import { MEDIA_URI_QUERY_KEY } from '@/services/media/media-item';
 import type { MediaService } from '@/services/media/media-service';
 import { logError } from '@/utils/log-error';
-import { createTaskQueue } from '@/utils/task-queue';
 
 import { getCacheGroup, parseMomentIds } from './moment-media';
 import {
@@ -16,9 +16,9 @@ import {
   removeMoments,
   removeMomentsOutsideFeed,
 } from './moment-state';
+import { observeStore } from './store-observer';
 
 const CACHE_KEY = 'moments/feed';
-const MAX_PERSISTED_COUNT = 200;
 
 /** The Moments on this device, and their media files. */
 export interface MomentCache {
@@ -32,7 +32,7 @@ export interface MomentCache {
 
 function toPersistedState(state: MomentState): MomentState {
   const { feed, entries } = removeMomentsOutsideFeed(
-    limitFeed(state, MAX_PERSISTED_COUNT),
+    limitFeed(state, MAX_OFFLINE_MOMENT_COUNT),
   );
 
   return {
@@ -42,28 +42,6 @@ function toPersistedState(state: MomentState): MomentState {
       moment: { ...entry.moment, latestComments: [] },
     })),
   };
-}
-
-/** Saves each change. Changes that arrive during a write share the next write. */
-function persistChanges(
-  context: AccountContext,
-  store: StoreApi<MomentState>,
-): void {
-  const enqueueWrite = createTaskQueue();
-  let savedState = store.getState();
-
-  async function saveState(): Promise<void> {
-    if (store.getState() !== savedState) {
-      savedState = store.getState();
-      await context.cache.set(CACHE_KEY, toPersistedState(savedState));
-    }
-  }
-
-  const unsubscribe = store.subscribe(() => void enqueueWrite(saveState));
-  context.onStop(() => {
-    unsubscribe();
-    return enqueueWrite(saveState);
-  });
 }
 
 export async function openMomentCache(
@@ -107,7 +85,11 @@ export async function openMomentCache(
     });
   }
 
-  persistChanges(context, store);
+  context.onStop(
+    observeStore(store, (state) =>
+      context.cache.set(CACHE_KEY, toPersistedState(state)),
+    ),
+  );
   expireMoments();
   context.onStop(context.platform.appState.subscribe(expireMoments));
 

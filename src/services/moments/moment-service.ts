@@ -5,6 +5,7 @@ import { type MomentCache, openMomentCache } from './moment-cache';
 import { type MomentDrafts, openMomentDrafts } from './moment-drafts';
 import { createMomentSync, type MomentSync } from './moment-sync';
 import { type MomentUpdates, startMomentUpdates } from './moment-updates';
+import { startThumbnailPrefetch } from './thumbnail-prefetch';
 
 export interface MomentService {
   cache: MomentCache;
@@ -21,6 +22,7 @@ export async function startMoments(
   const sync = createMomentSync(context, cache);
   const updates = startMomentUpdates(context, cache, sync);
   const drafts = await openMomentDrafts(context, media, updates);
+  startThumbnailPrefetch(context, cache, media);
 
   return { cache, sync, updates, drafts };
 }

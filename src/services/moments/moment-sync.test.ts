@@ -44,6 +44,12 @@ function downloadMedia(account, moment) {
   return account.media.cache.getUri(listMediaItems(moment)[0].source);
 }
 
+function waitForThumbnails(account, momentCount) {
+  return waitUntil(
+    async () => (await account.media.cache.listGroups()).length === momentCount,
+  );
+}
+
 function advanceClock(durationMs) {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
 }
@@ -146,6 +152,35 @@ describe('revalidation', () => {
     expect(listFeedIds(account)).toHaveLength(319);
   });
 
+  it('adds a Moment that became visible below the request limit', async () => {
+    const moments = buildMoments(340);
+    const { server, account } = await openFeed(moments.toSpliced(310, 1), 16);
+    server.moments = moments;
+
+    await account.moments.sync.revalidateMoments();
+
+    expect(listFeedIds(account)).toEqual(range(321).map((age) => `m${age}`));
+  });
+
+  it('revalidates again after a change that arrives as the response is parsed', async () => {
+    const { app, server, account } = await openFeed(buildMoments(1));
+    await account.moments.sync.revalidateMoments();
+    const parseJson = JSON.parse;
+    const parseSpy = jest.spyOn(JSON, 'parse').mockImplementation((text) => {
+      if (text.includes('removedIds')) {
+        parseSpy.mockRestore();
+        server.moments = [];
+        app.socket.receive('moments:changed', {});
+      }
+      return parseJson(text);
+    });
+
+    await account.moments.sync.revalidateMoments();
+
+    await waitUntil(() => listFeedIds(account).length === 0);
+    expect(listFeedIds(account)).toEqual([]);
+  });
+
   it('leaves no gap after more Moments were added than one response holds', async () => {
     const { server, account } = await openFeed([buildMoment(129)]);
     server.moments = buildMoments(130);
@@ -164,6 +199,18 @@ describe('an offline restart', () => {
     const { account } = await restartOffline(app);
 
     expect(listFeedIds(account)).toEqual(range(200).map((age) => `m${age}`));
+  });
+
+  it('has the thumbnails of Moments that were never displayed', async () => {
+    const { app, account } = await openFeed(buildMoments(2));
+    await waitForThumbnails(account, 2);
+
+    const restarted = await restartOffline(app);
+
+    const [{ thumbnailSource }] = listMediaItems(buildMoment(1));
+    expect(await restarted.account.media.getUri(thumbnailSource)).toBe(
+      'data:;base64,AQID',
+    );
   });
 
   it('restores no comment', async () => {
@@ -188,8 +235,8 @@ describe('an offline restart', () => {
   });
 
   it.each([
-    [6, ['m0', 'm1'], ['moment-m0']],
-    [7, ['m1'], []],
+    [6, ['m0', 'm1'], ['moment-m0', 'moment-m1']],
+    [7, ['m1'], ['moment-m1']],
   ])(
     "after %d days keeps %j of a friend's and an own Moment",
     async (dayCount, expectedIds, expectedGroups) => {
@@ -197,7 +244,7 @@ describe('an offline restart', () => {
         buildMoment(0),
         buildOwnMoment(1),
       ]);
-      await downloadMedia(account, buildMoment(0));
+      await waitForThumbnails(account, 2);
       advanceClock(dayCount * DAY_MS);
 
       const { account: restarted } = await restartOffline(app);

@@ -29,7 +29,9 @@ export function createMomentSync(
   { store, listRetainedIds, purgeMoments }: MomentCache,
 ): MomentSync {
   const { runRequest, restartActiveRequest, close } = createRequestQueue();
-  let needsRevalidation = false;
+  // Counts, not a flag: a change can arrive when a response is past aborting.
+  let changeCount = 0;
+  let revalidatedChangeCount = 0;
   onStop(close);
 
   async function extendFeed(signal: AbortSignal): Promise<void> {
@@ -49,7 +51,8 @@ export function createMomentSync(
   }
 
   async function revalidateCache(signal: AbortSignal): Promise<void> {
-    if (!needsRevalidation) {
+    const coveredChangeCount = changeCount;
+    if (coveredChangeCount === revalidatedChangeCount) {
       return;
     }
 
@@ -61,8 +64,11 @@ export function createMomentSync(
       ),
     );
 
-    needsRevalidation = false;
-    store.setState((state) => revalidations.reduce(applyRevalidation, state));
+    revalidatedChangeCount = coveredChangeCount;
+    // Oldest range first, so that the feed ends at its newest gap.
+    store.setState((state) =>
+      revalidations.reduceRight(applyRevalidation, state),
+    );
     await purgeMoments(revalidations.flatMap(({ removedIds }) => removedIds));
   }
 
@@ -108,7 +114,7 @@ export function createMomentSync(
       }),
 
     async revalidateMoments() {
-      needsRevalidation = true;
+      changeCount += 1;
       restartActiveRequest();
       await Promise.all([
         runRequest(revalidateCache),

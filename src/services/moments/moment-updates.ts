@@ -57,8 +57,6 @@ export function startMomentUpdates(
   const subscriptions = [
     socket.onResynchronize(refreshAll),
     socket.on('moments:changed', refreshAll),
-    // A friendship also decides whose likes and comments are visible.
-    socket.on('friends:changed', refreshAll),
     socket.on('user:changed', refreshAll),
     socket.on('moment:created', ({ momentId }) => refreshNewMoment(momentId)),
     socket.on('moment:reactions', ({ momentId }) => refreshReactions(momentId)),

@@ -162,3 +162,31 @@ async fn sends_no_push_for_cancelled_request() {
 
     assert!(app.inbox.list_pushes().is_empty());
 }
+
+#[tokio::test]
+async fn lists_relationship_of_each_requested_user() {
+    let (app, ana, bruno) = start_with_strangers().await;
+    let carla = app.create_test_user("carla").await;
+    send_request(&ana, &bruno).await.expect_success();
+
+    let request = json!({ "userIds": [bruno.id, carla.id, Uuid::nil()] });
+    let profiles = ana
+        .client
+        .post("/users/profiles", request)
+        .await
+        .expect_success();
+
+    let mut relationships = pluck(&profiles, "/relationship");
+    relationships.sort_by_key(ToString::to_string);
+    assert_eq!(relationships, ["none", "request_sent"]);
+}
+
+#[tokio::test]
+async fn rejects_more_than_200_profile_ids() {
+    let (_app, ana, _) = start_with_strangers().await;
+
+    let request = json!({ "userIds": vec![Uuid::nil(); 201] });
+    let response = ana.client.post("/users/profiles", request).await;
+
+    response.assert_invalid_field("userIds");
+}

@@ -50,6 +50,22 @@ async fn fills_page_when_friends_newest_moments_are_hidden() {
 }
 
 #[tokio::test]
+async fn finds_friends_moment_below_many_strangers_moments() {
+    let Scenario {
+        app,
+        ana,
+        bruno,
+        carla,
+    } = &start_scenario().await;
+    publish_moment(app, ana, json!({ "caption": "Beach" })).await;
+    for _ in 0..10 {
+        publish_moment(app, carla, json!({})).await;
+    }
+
+    assert_eq!(list_feed_captions(bruno).await, ["Beach"]);
+}
+
+#[tokio::test]
 async fn pages_through_moments_with_equal_timestamps() {
     let Scenario {
         app,
@@ -107,12 +123,26 @@ async fn revalidation_adds_moments_within_cached_period() {
 
     let result = revalidate(
         bruno,
-        json!({ "momentIds": [cached["id"]], "feedSince": cached["createdAt"] }),
+        json!({ "momentIds": [cached["id"]], "feedRange": { "since": cached["createdAt"] } }),
     )
     .await;
 
     assert_eq!(pluck(&result["addedMoments"], "/caption"), ["Revealed"]);
     assert_eq!(result["isFeedTruncated"], false);
+}
+
+#[tokio::test]
+async fn revalidation_adds_nothing_newer_than_range() {
+    let Scenario {
+        app, ana, bruno, ..
+    } = &start_scenario().await;
+    let older = publish_moment(app, ana, json!({ "caption": "Older" })).await;
+    publish_moment(app, ana, json!({ "caption": "Newer" })).await;
+
+    let request = json!({ "momentIds": [], "feedRange": { "until": older["createdAt"] } });
+    let result = revalidate(bruno, request).await;
+
+    assert_eq!(pluck(&result["addedMoments"], "/caption"), ["Older"]);
 }
 
 #[tokio::test]
@@ -124,7 +154,7 @@ async fn revalidation_reports_more_than_100_added_moments() {
         publish_moment(app, ana, json!({})).await;
     }
 
-    let result = revalidate(bruno, json!({ "momentIds": [] })).await;
+    let result = revalidate(bruno, json!({ "momentIds": [], "feedRange": {} })).await;
 
     assert_eq!(result["addedMoments"].as_array().unwrap().len(), 100);
     assert_eq!(result["isFeedTruncated"], true);

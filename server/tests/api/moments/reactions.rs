@@ -88,6 +88,45 @@ async fn reactions_survive_audience_change() {
 }
 
 #[tokio::test]
+async fn hides_comment_of_owners_former_friend_from_mutual_friend() {
+    let Scenario {
+        app,
+        ana,
+        bruno,
+        carla,
+    } = &start_scenario().await;
+    make_friends(bruno, carla).await;
+    let moment = publish_moment(app, ana, json!({})).await;
+    post_comment(app, bruno, &moment, "Rude")
+        .await
+        .expect_success();
+
+    remove_friend(ana, bruno).await;
+
+    assert_eq!(get_counts(carla, &moment).await, [0, 0]);
+}
+
+#[tokio::test]
+async fn notifies_mutual_friend_who_loses_comment_through_block() {
+    let Scenario {
+        app,
+        ana,
+        bruno,
+        carla,
+    } = &start_scenario().await;
+    make_friends(bruno, carla).await;
+    let moment = publish_moment(app, ana, json!({})).await;
+    post_comment(app, bruno, &moment, "Rude")
+        .await
+        .expect_success();
+    let mut socket = app.connect_socket(carla).await;
+
+    block_user(ana, bruno).await;
+
+    assert_eq!(socket.drain_events("moments:changed").await, [json!({})]);
+}
+
+#[tokio::test]
 async fn includes_two_latest_visible_comments() {
     let Scenario {
         app,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/config/theme';
-import { useUserProfile } from '@/hooks/friends/use-user-profile';
+import { useRelationships } from '@/hooks/friends/use-relationships';
 import type { Schemas } from '@/services/api/types';
 
 import { RelationshipRow } from './relationship-row';
@@ -14,13 +14,17 @@ interface Props {
   title?: string;
 }
 
-/** Users from a search or the address book. Each visible row loads its own relationship. */
+/** Users from a search or the address book. */
 export function SuggestedUserList({ users, title }: Props): ReactElement {
+  const { data: relationships } = useRelationships(users.map(({ id }) => id));
+
   return (
     <FlashList
       data={users}
       keyExtractor={(user) => user.id}
-      renderItem={({ item }) => <SuggestedUserRow user={item} />}
+      renderItem={({ item }) => (
+        <RelationshipRow user={item} relationship={relationships?.[item.id]} />
+      )}
       ListHeaderComponent={
         title === undefined ? null : (
           <Text role="heading" variant="label" style={styles.title}>
@@ -32,16 +36,6 @@ export function SuggestedUserList({ users, title }: Props): ReactElement {
       keyboardDismissMode="on-drag"
     />
   );
-}
-
-function SuggestedUserRow({
-  user,
-}: {
-  user: Schemas['UserSummary'];
-}): ReactElement {
-  const { data: profile } = useUserProfile(user.id);
-
-  return <RelationshipRow user={user} relationship={profile?.relationship} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/config/theme';
+import { usePreviewSource } from '@/hooks/media/use-preview-source';
 import { createStyles } from '@/hooks/use-theme';
 import { formatDuration } from '@/i18n/format-date';
 import type { MediaItem } from '@/services/media/types';
@@ -20,11 +21,12 @@ interface MediaTileProps {
 export function MediaTile({ item, style }: MediaTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const source = usePreviewSource(item);
 
   return (
     <View style={[styles.tile, style]}>
       <MediaImage
-        source={item.type === 'gif' ? item.source : item.thumbnailSource}
+        source={source}
         placeholder={item.placeholder}
         style={StyleSheet.absoluteFill}
       />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 
+import { usePreviewSource } from '@/hooks/media/use-preview-source';
 import type { MediaItem } from '@/services/media/types';
 import type { ImageSize } from '@/utils/image-size';
 
@@ -25,6 +26,8 @@ export function ViewerPage({
   containerSize,
   player,
 }: ViewerPageProps): ReactElement {
+  const previewSource = usePreviewSource(item);
+
   return (
     <View
       accessible={isActive}
@@ -34,11 +37,11 @@ export function ViewerPage({
       style={fitContainer(item.width / item.height, containerSize)}
     >
       <MediaImage
-        source={item.thumbnailSource}
+        source={previewSource}
         placeholder={item.placeholder}
         style={styles.layer}
       />
-      {item.type !== 'video' && (
+      {item.type === 'photo' && (
         <MediaImage source={item.source} isZoomable style={styles.layer} />
       )}
       {player && (

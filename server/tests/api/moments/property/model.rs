@@ -84,9 +84,11 @@ impl Model {
     }
 
     pub fn can_view_reaction(&self, viewer: usize, reaction: &Reaction) -> bool {
+        let owner = self.moments[reaction.moment].owner;
         let is_known_author = reaction.author == viewer
-            || reaction.author == self.moments[reaction.moment].owner
-            || self.are_friends(viewer, reaction.author);
+            || reaction.author == owner
+            || (self.are_friends(viewer, reaction.author)
+                && self.are_friends(owner, reaction.author));
 
         self.can_view(viewer, reaction.moment) && is_known_author
     }
@@ -131,6 +133,17 @@ impl Model {
         }
 
         (gained, lost)
+    }
+
+    /// Returns the users who gain or lose one of this model's reactions in `next`.
+    pub fn compare_reaction_access(&self, next: &Self) -> Users {
+        let has_difference = |&viewer: &usize| {
+            self.reactions.iter().any(|reaction| {
+                self.can_view_reaction(viewer, reaction) != next.can_view_reaction(viewer, reaction)
+            })
+        };
+
+        (0..USER_COUNT).filter(has_difference).collect()
     }
 
     /// Returns whether the two were friends.

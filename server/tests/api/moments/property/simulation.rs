@@ -101,12 +101,11 @@ impl<'a> Simulation<'a> {
         };
 
         let (gained, lost) = previous_model.compare_access(&self.model);
-        assert_events_match(
-            &mut self.sockets,
-            "moments:changed",
-            &(&gained | &lost) | &owners,
-        )
-        .await;
+        let reaction_viewers = previous_model.compare_reaction_access(&self.model);
+        let recipients = [gained, lost, reaction_viewers, owners]
+            .into_iter()
+            .flatten();
+        assert_events_match(&mut self.sockets, "moments:changed", recipients.collect()).await;
     }
 
     pub fn list_user_ids<'u>(&self, users: impl IntoIterator<Item = &'u usize>) -> Vec<Value> {

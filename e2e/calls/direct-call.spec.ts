@@ -8,6 +8,7 @@ import {
   instrumentCalls,
   listOpenTracks,
   readConnectionStats,
+  reportConnectionFailure,
   toggleControl,
 } from '../support/calls';
 import { getMessage } from '../support/chats';
@@ -86,12 +87,7 @@ test('a failed connection restarts ICE and carries video again', async ({
   await expectIncomingMedia(bruno.page, 'decodedFrameCount', 1);
   const [earlierStats] = await readConnectionStats(ana.page);
 
-  // Loopback cannot be interrupted from a test, so the failure is only reported.
-  await bruno.page.evaluate(() => {
-    const [connection] = window.callConnections;
-    Object.defineProperty(connection, 'connectionState', { value: 'failed' });
-    connection.dispatchEvent(new Event('connectionstatechange'));
-  });
+  await reportConnectionFailure(bruno.page);
 
   await expect
     .poll(async () => (await readConnectionStats(ana.page))[0])
@@ -136,6 +132,9 @@ test('answering on the desktop stops the phone ringing', async ({
   await joinCall(ana.account, await openDirectChat(ana.account, bruno.account));
   await expect(phone.page.getByText('Incoming video call')).toBeVisible();
 
+  // A key that was meant for a text field neither declines nor accepts.
+  await expect(desktop.page.getByText('Incoming video call')).toBeVisible();
+  await desktop.page.keyboard.press('Enter');
   await acceptCall(desktop.page, t);
 
   await expect(phone.page.getByText('Incoming video call')).toBeHidden();

@@ -11,7 +11,9 @@ import {
   acceptCall,
   EIGHT_LOGIN_IDS,
   getTiles,
+  instrumentCalls,
   replaceCapture,
+  reportConnectionFailure,
   toggleControl,
 } from '../support/calls';
 import { captureScreen } from '../support/capture-screen';
@@ -47,6 +49,7 @@ test('a call of two', async ({ createUser, openPhone, t }) => {
   const phone = await openPhone(ana, { path: `chats/${chatId}` });
   const peer = await openPhone(bruno, { path: `chats/${chatId}` });
   const { page } = phone;
+  await instrumentCalls(page);
   await prepareCapture(page, 0);
   await prepareCapture(peer.page, 1);
 
@@ -71,6 +74,11 @@ test('a call of two', async ({ createUser, openPhone, t }) => {
   await waitForVideos(page, 1);
   await captureScreen(page, 'calls/camera-off');
 
+  await phone.goOffline();
+  await reportConnectionFailure(page);
+  await captureScreen(page, 'calls/reconnecting');
+  await phone.goOnline();
+
   await pressButton(page, t('calls.controls.minimize'));
   await captureScreen(page, 'calls/minimized');
 
@@ -81,6 +89,9 @@ test('a call of two', async ({ createUser, openPhone, t }) => {
 
   await pressButton(page, t('calls.controls.leave'));
   await captureScreen(page, 'calls/entries');
+
+  await pressButton(page, t('common.back'));
+  await captureScreen(page, 'calls/chat-list');
 });
 
 test('denied permissions', async ({ createUser, openPhone, t }) => {

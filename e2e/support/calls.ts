@@ -91,7 +91,10 @@ export async function replaceCapture(
         const canvas = document.createElement('canvas');
         Object.assign(canvas, { width, height });
         setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 1000);
-        return canvas.captureStream();
+        const stream = canvas.captureStream();
+        // Keeps the resolution while the bandwidth estimate is still low.
+        stream.getTracks()[0].contentHint = 'detail';
+        return stream;
       }
 
       function createAudioStream() {
@@ -159,6 +162,15 @@ export async function expectIncomingMedia(
       { message: `connections with a rising ${kind}`, timeout: 60_000 },
     )
     .toBe(peerCount);
+}
+
+/** Tells the app that its first connection failed. A test cannot interrupt loopback itself. */
+export async function reportConnectionFailure(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const [connection] = window.callConnections;
+    Object.defineProperty(connection, 'connectionState', { value: 'failed' });
+    connection.dispatchEvent(new Event('connectionstatechange'));
+  });
 }
 
 /** Returns the kinds of the microphone and camera tracks that are still open. */

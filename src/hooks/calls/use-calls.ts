@@ -23,3 +23,10 @@ export function useLiveCall(conversationId: string): Call | undefined {
     ),
   );
 }
+
+/** Whether a ringing, call or ending screen covers the app. */
+export function useIsCallOnScreen(): boolean {
+  return useCallsState(({ current, incomingCallId, ended }) =>
+    current ? !current.isMinimized : incomingCallId !== null || ended !== null,
+  );
+}

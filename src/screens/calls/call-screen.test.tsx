@@ -191,6 +191,20 @@ describe('in a call', () => {
     expect(screen.getByRole('switch', { name: 'Camera' })).toBeOnTheScreen();
   });
 
+  it('reads a message that arrived behind the call only once minimized', async () => {
+    const { account, bruno, conversationId } = await renderCall();
+    const getUnreadCount = () =>
+      account.messaging.store.getState().conversations[conversationId]
+        .unreadCount;
+
+    await act(() => bruno.sendText(conversationId, 'Olha o link'));
+    await screen.findByText('Olha o link', { includeHiddenElements: true });
+    expect(getUnreadCount()).toBe(1);
+
+    await pressButton('Minimize call');
+    await waitFor(() => expect(getUnreadCount()).toBe(0));
+  });
+
   if (Platform.OS === 'android') {
     it('minimizes on Android back', async () => {
       const { getState } = await renderCall();

@@ -44,7 +44,7 @@ export function EmptyCallDetail(): ReactElement {
 
   return (
     <EmptyState
-      icon="videocam"
+      icon="people"
       accentIcon="lock-closed"
       title={t('calls.list.placeholderTitle')}
       description={t('calls.list.placeholderDescription')}

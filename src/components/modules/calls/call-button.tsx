@@ -63,10 +63,11 @@ export function CallButton({
         style={[
           styles.circle,
           { width: size, height: size, backgroundColor: colors[background] },
-          variant === 'hangUp' && styles.handsetDown,
         ]}
       >
-        <Icon name={icon} size={size * 0.43} color={foreground} />
+        <View style={variant === 'hangUp' && styles.handsetDown}>
+          <Icon name={icon} size={size * 0.43} color={foreground} />
+        </View>
       </View>
       <Text
         variant={size > 60 ? 'small' : 'caption'}
@@ -81,7 +82,12 @@ export function CallButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.input,
+  },
   disabled: { opacity: 0.4 },
   circle: {
     alignItems: 'center',

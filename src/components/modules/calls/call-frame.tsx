@@ -15,7 +15,7 @@ export function GradientBackdrop(): ReactElement {
   return (
     <LinearGradient
       colors={[lightTheme.colors.primary, darkTheme.colors.background]}
-      end={{ x: 0.5, y: 0.8 }}
+      locations={[0, 0.8]}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -27,8 +27,8 @@ export function ControlScrim(): ReactElement {
 
   return (
     <LinearGradient
-      colors={[scrim, scrim, 'transparent', 'transparent', scrim, scrim]}
-      locations={[0, 0.06, 0.24, 0.7, 0.9, 1]}
+      colors={[scrim, 'transparent', 'transparent', scrim, scrim]}
+      locations={[0.04, 0.28, 0.66, 0.92, 1]}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -68,18 +68,24 @@ export function CallIdentity({
 
   return (
     <View style={styles.identity}>
-      <View style={{ width: size, height: size, marginBottom: size * 0.4 }}>
+      <View
+        style={{
+          width: size,
+          height: size,
+          marginBottom: size * (isRinging ? 0.4 : 0.15),
+        }}
+      >
         {isRinging && <Halos size={size} />}
         {chat && <ChatAvatar chat={chat} size={size} />}
       </View>
       <Text role="heading" variant="title" align="center" numberOfLines={2}>
         {chat?.title}
       </Text>
-      <View style={styles.status}>
+      <View style={[styles.status, detail !== undefined && styles.separated]}>
         {isRinging && <Icon name="lock-closed" size={14} />}
         <Text
           aria-live="polite"
-          variant={detail ? 'label' : 'body'}
+          variant={detail ? 'heading' : 'body'}
           align="center"
           style={styles.statusText}
         >
@@ -115,6 +121,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.onPrimarySurface,
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  separated: { marginTop: spacing.lg },
   statusText: { flexShrink: 1 },
-  detail: { maxWidth: 320 },
+  detail: { maxWidth: 280 },
 }));

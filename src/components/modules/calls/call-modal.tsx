@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { ColorSchemeContext } from '@/hooks/use-theme';
@@ -18,7 +18,10 @@ export function CallModal({ onRequestClose, children }: Props): ReactElement {
   const content = (
     <ColorSchemeContext value="dark">
       <StatusBar style="light" />
-      {children}
+      {/* Takes a browser's initial focus, so that a key meant for the composer presses no button. */}
+      <View tabIndex={-1} style={styles.content}>
+        {children}
+      </View>
     </ColorSchemeContext>
   );
 
@@ -37,3 +40,7 @@ export function CallModal({ onRequestClose, children }: Props): ReactElement {
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+});

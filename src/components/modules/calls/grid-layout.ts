@@ -6,13 +6,13 @@ export interface TileFrame {
   height: number;
 }
 
-/** The number of tiles in each row, by tile count. */
+/** The number of tiles in each row, by tile count. The self view is last, and takes the most cropped tile. */
 const PORTRAIT_ROWS: Record<number, number[]> = {
   3: [1, 2],
   4: [2, 2],
-  5: [1, 2, 2],
+  5: [2, 2, 1],
   6: [2, 2, 2],
-  7: [1, 2, 2, 2],
+  7: [2, 2, 2, 1],
   8: [2, 2, 2, 2],
 };
 

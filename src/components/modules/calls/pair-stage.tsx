@@ -5,7 +5,7 @@ import { shadows, spacing } from '@/config/theme';
 import type { CallTile } from '@/hooks/calls/use-call-tiles';
 import { createStyles } from '@/hooks/use-theme';
 
-import { ControlScrim } from './call-frame';
+import { ControlScrim, GradientBackdrop } from './call-frame';
 import { NameTag, ParticipantTile } from './participant-tile';
 
 interface Props {
@@ -19,10 +19,13 @@ interface Props {
 export function PairBackdrop({
   peerTile,
 }: Pick<Props, 'peerTile'>): ReactElement {
+  const hasVideo = peerTile.videoTrack && peerTile.status === 'connected';
+
   return (
     <>
+      {!hasVideo && <GradientBackdrop />}
       <ParticipantTile tile={peerTile} variant="background" avatarSize={132} />
-      {peerTile.videoTrack && <ControlScrim />}
+      {hasVideo && <ControlScrim />}
     </>
   );
 }

@@ -99,7 +99,7 @@ export function ParticipantTile({
       {status !== 'connected' && (
         <Text
           variant={isBackground ? 'body' : 'caption'}
-          color={status === 'reconnecting' ? 'warning' : 'textSecondary'}
+          color={status === 'reconnecting' ? 'warning' : 'text'}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.status}
         >
@@ -127,7 +127,7 @@ const useStyles = createStyles(({ colors }) => ({
   background: {
     ...StyleSheet.absoluteFill,
     borderRadius: 0,
-    backgroundColor: colors.background,
+    backgroundColor: 'transparent',
   },
   status: { marginTop: spacing.xs, marginBottom: spacing.gutter },
   nameTagFrame: {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { JoinCallBar } from '@/components/modules/calls/join-call-bar';
 import { spacing } from '@/config/theme';
+import { useIsCallOnScreen } from '@/hooks/calls/use-calls';
 import { useDesktopWindow } from '@/hooks/desktop/use-desktop-window';
 import { useChat } from '@/hooks/messaging/use-chat';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -35,6 +36,7 @@ export function ConversationPane({
   const { t } = useTranslation();
   const chatState = useChat(conversationId);
   const isOnline = useIsOnline();
+  const isCallOnScreen = useIsCallOnScreen();
   // The desktop's list pane already shows the offline banner.
   const isPhone = useDesktopWindow() === null;
 
@@ -58,7 +60,7 @@ export function ConversationPane({
               key={`${chat.id}/${initialMessageId}`}
               chat={chat}
               initialMessageId={initialMessageId}
-              isFocused={isFocused}
+              isFocused={isFocused && !isCallOnScreen}
             />
           </>
         )}

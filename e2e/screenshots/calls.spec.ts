@@ -39,6 +39,20 @@ async function prepareCapture(page: Page, index: number): Promise<void> {
   await replaceCapture(page, PHOTO_NAMES[index % 6], index === 1);
 }
 
+/** Lets a page connect only to the first participant, which saves 42 of the 56 streams. */
+async function connectToFirstPeerOnly(page: Page): Promise<void> {
+  await instrumentCalls(page);
+  await page.evaluate(() => {
+    const { addIceCandidate } = RTCPeerConnection.prototype;
+
+    RTCPeerConnection.prototype.addIceCandidate = async function (candidate) {
+      if (this === window.callConnections[0]) {
+        await addIceCandidate.call(this, candidate);
+      }
+    };
+  });
+}
+
 test('a call of two', async ({ createUser, openPhone, t }) => {
   const ana = await createUser('ana');
   const bruno = await createUser('bruno');
@@ -127,6 +141,9 @@ test('group layouts', async ({ createUser, openPhone, t }) => {
 
   async function openMember(user, index) {
     const phone = await openPhone(user, { path });
+    if (index > 0) {
+      await connectToFirstPeerOnly(phone.page);
+    }
     await prepareCapture(phone.page, index);
     return phone;
   }
@@ -162,6 +179,7 @@ test('group layouts', async ({ createUser, openPhone, t }) => {
     } else {
       videoCount += 1;
     }
+    await pressButton(member.page, t('calls.controls.minimize'));
     await waitForVideos(page, videoCount);
     await captureScreen(page, `calls/layout-${index + 1}`);
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/common/avatar';
 import { getFirstName } from '@/components/modules/chats/message-summary';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { Pressable } from '@/components/ui/pressable';
@@ -15,6 +16,8 @@ import { formatTime } from '@/i18n/format-date';
 import type { ChatMessage } from '@/services/messaging/view-models';
 
 import { summarizeCall } from './call-summary';
+
+const AVATAR_SIZE = 30;
 
 interface Props {
   callId: string;
@@ -43,10 +46,15 @@ export function CallEntry({
   const Card = (canCall && isLive) || canCallBack ? Pressable : View;
 
   return (
-    <View
-      role="listitem"
-      style={[styles.row, isOwn && styles.own, hasSender && styles.indented]}
-    >
+    <View role="listitem" style={[styles.row, isOwn && styles.own]}>
+      {hasSender && sender && (
+        <Avatar
+          id={sender.id}
+          name={sender.displayName}
+          photoUrl={sender.avatarUrl}
+          size={AVATAR_SIZE}
+        />
+      )}
       <Card
         onPress={() =>
           joinCall({ conversationId, callId: isLive ? callId : undefined })
@@ -84,12 +92,12 @@ export function CallEntry({
 const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 6,
     paddingVertical: 3,
     paddingHorizontal: spacing.md,
   },
   own: { justifyContent: 'flex-end' },
-  // Aligns the card with the bubbles beside a group's avatars.
-  indented: { paddingLeft: 48 },
   card: {
     minWidth: 216,
     flexShrink: 1,

@@ -11,4 +11,9 @@ config.resolver.blockList = [
   new RegExp(`^${serverDirectory.replace(/[^\w/]/g, '\\$&')}`),
 ];
 
+// The address is inlined into the bundle, but is not part of Metro's cache key.
+if (process.env.EXPO_PUBLIC_API_URL) {
+  config.cacheVersion = process.env.EXPO_PUBLIC_API_URL;
+}
+
 module.exports = config;

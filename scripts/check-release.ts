@@ -1,6 +1,12 @@
 // Exports the production bundles and generates the native projects, without any SDK.
-import { cpSync, mkdtempSync, readdirSync } from 'node:fs';
-import { readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -11,13 +17,9 @@ import { ROOT_DIRECTORY } from './support/environment';
 const PLATFORMS = ['android', 'ios', 'web'];
 const DEV_SOURCE_PATTERN = /^\/?(dev|e2e|scripts|test-support)\//;
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
-const EXPO_ENV = {
-  EXPO_OFFLINE: '1',
-  EXPO_PUBLIC_API_URL: 'https://api.example.com',
-};
 
 function runExpo(args: string[], cwd: string): void {
-  runCommand('npx', ['expo', ...args], { cwd, env: EXPO_ENV });
+  runCommand('npx', ['expo', ...args], { cwd, env: { EXPO_OFFLINE: '1' } });
 }
 
 function checkBundle(bundlePath: string): void {
@@ -37,7 +39,7 @@ function checkBundle(bundlePath: string): void {
 }
 
 function checkBundles(outputDirectory: string): void {
-  const flags = ['--clear', '--no-bytecode', '--source-maps'];
+  const flags = ['--no-bytecode', '--source-maps'];
   runExpo(
     ['export', ...flags, '--output-dir', outputDirectory],
     ROOT_DIRECTORY,

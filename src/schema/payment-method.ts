@@ -9,6 +9,8 @@ import {
 } from '@/utils/card';
 import { getDigits } from '@/utils/get-digits';
 
+import { createTextSchema } from './text';
+
 const MAX_HOLDER_NAME_LENGTH = 100;
 
 /** Removes the spaces, dots and dashes of a printed account number. */
@@ -26,12 +28,9 @@ function findExpiryError(text: string): 'invalid' | 'expired' | undefined {
   return isCardExpired(expiry, new Date()) ? 'expired' : undefined;
 }
 
-const holderNameSchema = string()
-  .trim()
-  .required(() => i18n.t('paymentMethods.holderNameRequired'))
-  .max(MAX_HOLDER_NAME_LENGTH, ({ max }) =>
-    i18n.t('wallet.tooLong', { count: max }),
-  );
+const holderNameSchema = createTextSchema(MAX_HOLDER_NAME_LENGTH).required(() =>
+  i18n.t('paymentMethods.holderNameRequired'),
+);
 
 export const cardSchema = object({
   number: string().test((number = '', { createError }) => {

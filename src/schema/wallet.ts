@@ -1,8 +1,7 @@
-import { object, string, type StringSchema } from 'yup';
-
-import { i18n } from '@/i18n/i18n';
+import { object } from 'yup';
 
 import { createAmountSchema } from './amount';
+import { createTextSchema } from './text';
 
 /** Not counting the creator. */
 export const MAX_SPLIT_PARTICIPANT_COUNT = 49;
@@ -10,12 +9,6 @@ export const MAX_TOPUP_CENTS = 2_000_000;
 
 const MAX_NOTE_LENGTH = 140;
 const MAX_SPLIT_TITLE_LENGTH = 60;
-
-function createTextSchema(maxLength: number): StringSchema {
-  return string()
-    .trim()
-    .max(maxLength, () => i18n.t('wallet.tooLong', { count: maxLength }));
-}
 
 export const transferSchema = object({
   amount: createAmountSchema(),

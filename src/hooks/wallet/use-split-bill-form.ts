@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/components/ui/toast';
 import { useAccount } from '@/hooks/app/use-account';
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
 import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
@@ -35,6 +37,7 @@ export function useSplitBillForm({
   initialParticipants,
   conversationId,
 }: SplitBillDraft): SplitBillForm {
+  const { t } = useTranslation();
   const account = useAccount();
   const navigation = useAppNavigation();
   const [participants, setParticipants] = useState(initialParticipants);
@@ -66,9 +69,13 @@ export function useSplitBillForm({
               }))
             : undefined,
       }),
-    onSuccess({ result: { id } }) {
+    onSuccess({ result: { id }, isRetry }) {
       invalidateSplitBill(account, id);
       navigation.replace('SplitBill', { splitBillId: id });
+
+      if (isRetry) {
+        showToast(t('splitBills.form.retried'), 'neutral');
+      }
     },
   });
 

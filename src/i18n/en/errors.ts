@@ -62,7 +62,7 @@ export const errors = {
     "This person can't receive that amount right now. Try a smaller one, or ask them to check their wallet.",
   self_transfer: "You can't send money to yourself. Choose someone else.",
   idempotency_conflict:
-    'Your earlier attempt already went through, so this one was not sent. Check it before you repeat it.',
+    'We had already received your earlier attempt, so this one was not sent. Check it before you repeat it.',
   payment_method_unavailable:
     'That payment method was removed. Choose another one.',
   payment_method_declined:

@@ -53,6 +53,7 @@ export const splitBills = {
     editPeople: 'Add or remove people',
     peopleTitle: "Who's splitting?",
     noFriends: 'Search by username to add someone.',
+    retried: 'Your earlier attempt and this one count as one request.',
     exact: 'Shares add up to the total',
     under: '{{amount}} left to assign',
     over: '{{amount}} over the total',

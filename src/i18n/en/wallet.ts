@@ -19,7 +19,6 @@ export const wallet = {
   detailDescription: 'Choose a transaction to see its receipt.',
   sendMoney: 'Send money',
   tryAgain: 'Try again',
-  tooLong: 'Use at most {{count}} characters.',
   saved: 'Saved {{amount}}',
   orderNumber: '#{{number}}',
   actions: {
@@ -63,6 +62,8 @@ export const wallet = {
     viewSplit: 'View split',
     retried:
       'Your earlier attempt and this one count as one payment. The money moved only once.',
+    retriedLater:
+      'Nothing was paid just now: your attempt on {{date}} had gone through. To pay a second time, make the payment again.',
     pending: {
       topup:
         "We're waiting for your bank. We'll add the money as soon as it confirms, so don't pay again.",
@@ -75,6 +76,8 @@ export const wallet = {
         'Your bank declined this payment and nothing was charged. Try another card or account.',
       withdrawal:
         'Your bank refused this withdrawal. The money is back in your balance.',
+      refund:
+        "Your card couldn't take this refund, so the money went to your wallet balance.",
       other: 'The bank declined this payment. No money moved.',
     },
   },

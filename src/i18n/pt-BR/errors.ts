@@ -63,7 +63,7 @@ export const errors: Catalog['errors'] = {
     'Esta pessoa não pode receber esse valor agora. Tente um valor menor ou peça para ela conferir a carteira.',
   self_transfer: 'Não dá para enviar dinheiro para você. Escolha outra pessoa.',
   idempotency_conflict:
-    'A tentativa anterior já foi concluída, então esta não foi enviada. Confira antes de repetir.',
+    'Já tínhamos recebido a tentativa anterior, então esta não foi enviada. Confira antes de repetir.',
   payment_method_unavailable:
     'Essa forma de pagamento foi removida. Escolha outra.',
   payment_method_declined:

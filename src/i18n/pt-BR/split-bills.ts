@@ -56,6 +56,7 @@ export const splitBills: Catalog['splitBills'] = {
     editPeople: 'Adicionar ou tirar pessoas',
     peopleTitle: 'Quem vai dividir?',
     noFriends: 'Busque pelo nome de usuário para adicionar alguém.',
+    retried: 'A tentativa anterior e esta contam como uma só cobrança.',
     exact: 'As partes somam o total',
     under: 'Falta distribuir {{amount}}',
     over: '{{amount}} acima do total',

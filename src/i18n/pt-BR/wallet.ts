@@ -22,7 +22,6 @@ export const wallet: Catalog['wallet'] = {
   detailDescription: 'Escolha uma transação para ver o comprovante.',
   sendMoney: 'Enviar dinheiro',
   tryAgain: 'Tentar de novo',
-  tooLong: 'Use no máximo {{count}} caracteres.',
   saved: 'Economizou {{amount}}',
   orderNumber: 'nº {{number}}',
   actions: {
@@ -69,6 +68,8 @@ export const wallet: Catalog['wallet'] = {
     viewSplit: 'Ver conta dividida',
     retried:
       'A tentativa anterior e esta contam como um só pagamento. O valor foi movimentado uma única vez.',
+    retriedLater:
+      'Nada foi pago agora: sua tentativa de {{date}} já tinha dado certo. Para pagar uma segunda vez, faça o pagamento de novo.',
     pending: {
       topup:
         'Estamos aguardando o seu banco. O valor entra assim que ele confirmar, então não pague de novo.',
@@ -81,6 +82,8 @@ export const wallet: Catalog['wallet'] = {
       topup:
         'Seu banco recusou o pagamento e nada foi cobrado. Tente outro cartão ou conta.',
       withdrawal: 'Seu banco recusou o saque. O valor voltou para o seu saldo.',
+      refund:
+        'Seu cartão não aceitou o reembolso, então o valor foi para o saldo da carteira.',
       other: 'O banco recusou este pagamento. Nenhum valor foi movimentado.',
     },
   },

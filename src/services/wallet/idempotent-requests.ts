@@ -4,15 +4,6 @@ import { logError } from '@/utils/log-error';
 
 const STORAGE_KEY = 'idempotency-keys';
 
-/** After this time, a request with the same fingerprint is a new payment. */
-const KEY_LIFETIME_MS = 24 * 60 * 60 * 1000;
-
-interface StoredKey {
-  fingerprint: string;
-  idempotencyKey: string;
-  expiresAtMs: number;
-}
-
 export interface IdempotentResponse<Result> {
   result: Result;
   /** Whether the key came from an earlier attempt, which the server may have applied. */
@@ -34,47 +25,46 @@ function isRefusal(error: unknown): boolean {
   );
 }
 
-/** Stores each key before its request is sent, and reuses it until the outcome is known. */
+/**
+ * Stores each key before its request is sent, and reuses it until the outcome is known. A key has
+ * no expiry, because the server may have applied its request however long ago that was.
+ */
 export async function createIdempotentRequestSender(
   storage: JsonStore,
 ): Promise<SendIdempotentRequest> {
-  let storedKeys = (await storage.get<StoredKey[]>(STORAGE_KEY)) ?? [];
+  const keysByFingerprint = new Map(
+    await storage.get<[string, string][]>(STORAGE_KEY),
+  );
 
-  async function removeKey(storedKey: StoredKey): Promise<void> {
-    storedKeys = storedKeys.filter((key) => key !== storedKey);
+  function saveKeys(): Promise<void> {
+    return storage.set(STORAGE_KEY, [...keysByFingerprint]);
+  }
+
+  async function removeKey(fingerprint: string): Promise<void> {
+    keysByFingerprint.delete(fingerprint);
 
     // The outcome of the request must reach the user even if this write fails.
-    await storage.set(STORAGE_KEY, storedKeys).catch((error: unknown) => {
+    await saveKeys().catch((error: unknown) => {
       logError(`Could not update "${STORAGE_KEY}"`, error);
     });
   }
 
   return async (fingerprintFields, sendRequest) => {
     const fingerprint = JSON.stringify(fingerprintFields);
-    storedKeys = storedKeys.filter((key) => key.expiresAtMs > Date.now());
+    const earlierKey = keysByFingerprint.get(fingerprint);
+    const idempotencyKey = earlierKey ?? crypto.randomUUID();
 
-    const earlierKey = storedKeys.find(
-      (key) => key.fingerprint === fingerprint,
-    );
-    const storedKey = earlierKey ?? {
-      fingerprint,
-      idempotencyKey: crypto.randomUUID(),
-      expiresAtMs: Date.now() + KEY_LIFETIME_MS,
-    };
-
-    if (!earlierKey) {
-      storedKeys = [...storedKeys, storedKey];
-    }
-    await storage.set(STORAGE_KEY, storedKeys);
+    keysByFingerprint.set(fingerprint, idempotencyKey);
+    await saveKeys();
 
     try {
-      const result = await sendRequest(storedKey.idempotencyKey);
-      await removeKey(storedKey);
+      const result = await sendRequest(idempotencyKey);
+      await removeKey(fingerprint);
 
       return { result, isRetry: earlierKey !== undefined };
     } catch (error) {
       if (isRefusal(error)) {
-        await removeKey(storedKey);
+        await removeKey(fingerprint);
       }
       throw error;
     }

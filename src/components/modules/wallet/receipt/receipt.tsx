@@ -1,3 +1,4 @@
+import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { durationsMs, spacing } from '@/config/theme';
-import { formatDateTime } from '@/i18n/format-date';
+import { formatDate, formatDateTime } from '@/i18n/format-date';
 import { formatMoney } from '@/i18n/format-money';
 import { i18n } from '@/i18n/i18n';
 import type { Transaction } from '@/services/wallet/types';
@@ -30,6 +31,9 @@ const STATUS_ICONS: Record<Transaction['status'], IconName> = {
 function getExplanation({ type, status }: Transaction): string | undefined {
   if (status !== 'pending' && status !== 'failed') {
     return undefined;
+  }
+  if (type === 'refund' && status === 'failed') {
+    return i18n.t('wallet.receipt.failed.refund');
   }
 
   const kind = type === 'topup' || type === 'withdrawal' ? type : 'other';
@@ -62,6 +66,22 @@ function listDetails(transaction: Transaction): DetailRow[] {
     },
     { label: i18n.t('wallet.details.id'), value: transaction.id },
   ];
+}
+
+/** On a later day, the user may have meant a second payment and not a retry. */
+function RetryBanner({ createdAt }: { createdAt: string }): ReactElement {
+  const { t } = useTranslation();
+
+  return isToday(createdAt) ? (
+    <Banner tone="success" message={t('wallet.receipt.retried')} />
+  ) : (
+    <Banner
+      tone="warning"
+      message={t('wallet.receipt.retriedLater', {
+        date: formatDate(createdAt),
+      })}
+    />
+  );
 }
 
 interface Props {
@@ -100,7 +120,7 @@ export function Receipt({ transaction, isRetry }: Props): ReactElement {
         />
       )}
       {isRetry && status !== 'failed' && (
-        <Banner tone="success" message={t('wallet.receipt.retried')} />
+        <RetryBanner createdAt={transaction.createdAt} />
       )}
       <DetailList
         user={transaction.counterparty}

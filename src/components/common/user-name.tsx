@@ -16,6 +16,7 @@ interface Props {
   verified?: boolean;
   variant?: TextVariant;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
 /** A long name is truncated so that the badge stays visible. */
@@ -24,13 +25,14 @@ export function UserName({
   verified = false,
   variant = 'label',
   color,
+  numberOfLines = 1,
 }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <Text
         variant={variant}
         color={color}
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         style={styles.name}
       >
         {name}

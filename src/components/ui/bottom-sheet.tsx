@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
+import { noop } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -43,6 +44,18 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+    />
+  );
+}
+
 /** Opens when it mounts. The library animates it out after it unmounts. */
 export function BottomSheet({
   label,
@@ -50,13 +63,15 @@ export function BottomSheet({
   children,
   footer,
   fullHeight,
+  dismissible,
 }: SheetContainerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const requestClose = dismissible ? onClose : noop;
 
-  useAndroidBack(onClose);
+  useAndroidBack(requestClose);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -81,7 +96,8 @@ export function BottomSheet({
       enableBlurKeyboardOnGesture
       topInset={insets.top + spacing.lg}
       animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={dismissible}
+      backdropComponent={dismissible ? Backdrop : InertBackdrop}
       backgroundComponent={null}
       handleComponent={Handle}
       style={styles.sheet}
@@ -93,7 +109,7 @@ export function BottomSheet({
           role="dialog"
           aria-modal
           aria-label={label}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={styles.body}
         >
           {fullHeight ? (

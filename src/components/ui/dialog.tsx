@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -15,20 +16,23 @@ export function Dialog({
   children,
   footer,
   fullHeight,
+  dismissible,
 }: SheetContainerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const requestClose = dismissible ? onClose : noop;
 
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    <Modal transparent aria-label={label} onRequestClose={requestClose}>
       <View style={styles.overlay}>
-        <View onPointerDown={onClose} style={StyleSheet.absoluteFill} />
+        <View onPointerDown={requestClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.dialog, fullHeight && styles.fullHeight]}>
           <View style={styles.closeButton}>
             <IconButton
               variant="plain"
               icon="close"
               label={t('common.close')}
+              disabled={!dismissible}
               onPress={onClose}
             />
           </View>

@@ -7,6 +7,7 @@ export interface SheetContainerProps {
   children: ReactNode;
   footer?: ReactNode;
   fullHeight: boolean;
+  dismissible: boolean;
 }
 
 /** The desktop shell provides `dialog`. */

@@ -20,6 +20,8 @@ interface Props {
   footer?: ReactNode;
   /** For a list: `children` fill the sheet, scroll by themselves and add their own gutter. */
   fullHeight?: boolean;
+  /** If false, the user cannot close it with a gesture, the backdrop or a key. */
+  dismissible?: boolean;
 }
 
 /** A bottom sheet on a phone and a dialog on the desktop. */
@@ -31,6 +33,7 @@ export function Sheet({
   children,
   footer,
   fullHeight = false,
+  dismissible = true,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const isDialog = useContext(SheetPresentationContext) === 'dialog';
@@ -46,6 +49,7 @@ export function Sheet({
       onClose={onClose}
       footer={footer}
       fullHeight={fullHeight}
+      dismissible={dismissible}
     >
       <View style={[styles.header, fullHeight && styles.aboveList]}>
         <View style={[styles.heading, isDialog && styles.inDialog]}>
@@ -60,6 +64,7 @@ export function Sheet({
           <IconButton
             icon="close"
             label={t('common.close')}
+            disabled={!dismissible}
             onPress={onClose}
           />
         )}

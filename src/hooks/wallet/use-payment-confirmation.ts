@@ -33,7 +33,6 @@ export function usePaymentConfirmation<Result>({
     mutationFn: send,
     onSettled(_, requestError) {
       account.platform.haptics.play(requestError ? 'error' : 'success');
-      // An error reopens a sheet that was dismissed during the request.
       setIsOpen(requestError !== null);
       invalidateWalletQueries(account);
     },

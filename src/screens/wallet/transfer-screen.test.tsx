@@ -1,4 +1,10 @@
-import { act, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import { buildTransaction, buildWallet } from '@test/builders/wallet';
 import { errorResponse } from '@test/fake-api';
@@ -91,7 +97,7 @@ it.each([
   ['recipient_limit_exceeded', /can't receive that amount right now/],
   ['user_blocked', /You blocked this person/],
   ['user_unavailable', /This person isn't available/],
-  ['idempotency_conflict', /Your earlier attempt already went through/],
+  ['idempotency_conflict', /already received your earlier attempt/],
 ] as const)("explains the server's %s", async (code, expectedMessage) => {
   const app = await renderTransfer();
   app.api.on('POST', '/wallet/transfers', () =>
@@ -126,13 +132,63 @@ it('repeats an unconfirmed transfer with the same key', async () => {
   );
   await sendForty();
   await screen.findByText(/We couldn't confirm this/);
-  app.api.on('POST', '/wallet/transfers', () => buildTransaction());
+  app.api.on('POST', '/wallet/transfers', () =>
+    buildTransaction({ createdAt: new Date().toISOString() }),
+  );
 
   await pressButton('Try again');
 
   expect(await screen.findByText(/The money moved only once/)).toBeVisible();
   const [first, second] = listTransfers(app);
   expect(second.idempotencyKey).toBe(first.idempotencyKey);
+});
+
+it('warns that a retry of an earlier day moved no money now', async () => {
+  const app = await renderTransfer();
+  app.api.on('POST', '/wallet/transfers', () =>
+    errorResponse(500, 'internal_error'),
+  );
+  await sendForty();
+  app.api.on('POST', '/wallet/transfers', () =>
+    buildTransaction({ createdAt: '2020-03-03T12:00:00Z' }),
+  );
+
+  await pressButton('Try again');
+
+  expect(
+    await screen.findByText(/Nothing was paid just now.*Mar 3, 2020/),
+  ).toBeVisible();
+});
+
+it('offers no second confirmation after an idempotency conflict', async () => {
+  const app = await renderTransfer();
+  app.api.on('POST', '/wallet/transfers', () =>
+    errorResponse(409, 'idempotency_conflict'),
+  );
+
+  await sendForty();
+
+  await screen.findByText('View activity');
+  expect(screen.queryByText('Send R$40.00')).toBeNull();
+});
+
+it('keeps the sheet open while the transfer is pending', async () => {
+  const app = await renderTransfer();
+  const response = Promise.withResolvers();
+  app.api.on('POST', '/wallet/transfers', () => response.promise);
+  await sendForty();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled(),
+  );
+
+  fireEvent(
+    screen.getByLabelText('Send this transfer?'),
+    'accessibilityEscape',
+  );
+
+  expect(screen.getByText('Send this transfer?')).toBeVisible();
+  response.resolve(buildTransaction());
+  await screen.findByText('Transfer sent');
 });
 
 it('does not send a transfer later that was confirmed offline', async () => {

@@ -27,6 +27,16 @@ it('offers no higher limit to a verified user', async () => {
   expect(screen.queryByText('Raise limit')).toBeNull();
 });
 
+it('opens verification from Raise limit', async () => {
+  await renderWallet();
+
+  await pressButton('Raise limit');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Verify identity' }),
+  ).toBeVisible();
+});
+
 it('shows one heading for the transactions of one day', async () => {
   const createdAt = new Date().toISOString();
   await renderWallet([
@@ -60,6 +70,18 @@ it('keeps every amount hidden after a restart', async () => {
 
   expect(await screen.findByLabelText('Show balance')).toBeVisible();
   expect(screen.queryByText(/R\$\d/)).toBeNull();
+});
+
+it('hides the discount of a purchase with the balance', async () => {
+  const order = { number: 1001, storeName: 'Café', discountCents: 455 };
+  await renderWallet([
+    buildTransaction({ type: 'purchase', counterparty: null, order }),
+  ]);
+  await screen.findByText('Saved R$4.55');
+
+  await pressButton('Hide balance');
+
+  expect(screen.getByText('Purchase · #1001')).toBeVisible();
 });
 
 it('updates the balance on a wallet event', async () => {

@@ -33,7 +33,11 @@ export function DetailList({ user, rows }: Props): ReactElement {
             photoUrl={user.avatarUrl}
           />
           <View style={styles.value}>
-            <UserName name={user.displayName} verified={user.isVerified} />
+            <UserName
+              name={user.displayName}
+              verified={user.isVerified}
+              numberOfLines={3}
+            />
             <Text variant="small" color="textSecondary" numberOfLines={1}>
               @{user.username}
             </Text>

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { PaymentConfirmation } from '@/hooks/wallet/use-payment-confirmation';
-import { isTransientError } from '@/services/api/api-error';
+import { hasErrorCode, isTransientError } from '@/services/api/api-error';
 
 import { LargeAmount } from './large-amount';
 import { RefusalBanner } from './refusal-banner';
@@ -33,6 +33,8 @@ export function PaymentSheet({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { isOpen, isPending, error, close, confirm } = confirmation;
+  // The earlier attempt is on the server, so confirming again would be a second payment.
+  const canConfirm = !hasErrorCode(error, 'idempotency_conflict');
 
   const footer = (
     <>
@@ -46,12 +48,14 @@ export function PaymentSheet({
       {!isOnline && (
         <Banner icon="cloud-offline-outline" message={t('wallet.offline')} />
       )}
-      <Button
-        label={isTransientError(error) ? t('wallet.tryAgain') : confirmLabel}
-        loading={isPending}
-        disabled={!isOnline}
-        onPress={confirm}
-      />
+      {canConfirm && (
+        <Button
+          label={isTransientError(error) ? t('wallet.tryAgain') : confirmLabel}
+          loading={isPending}
+          disabled={!isOnline}
+          onPress={confirm}
+        />
+      )}
       <Button
         variant="text"
         label={t(error ? 'common.back' : 'common.cancel')}
@@ -67,6 +71,7 @@ export function PaymentSheet({
       title={title}
       description={description}
       footer={footer}
+      dismissible={!isPending}
       onClose={close}
     >
       <LargeAmount amountCents={amountCents} />

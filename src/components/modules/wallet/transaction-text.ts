@@ -35,11 +35,14 @@ export function getTransactionTitle(transaction: Transaction): string {
   );
 }
 
-export function getTransactionSubtitle(transaction: Transaction): string {
+export function getTransactionSubtitle(
+  transaction: Transaction,
+  areAmountsHidden: boolean,
+): string {
   const { type, note, order, paymentMethod } = transaction;
   const kind = getTransactionKind(transaction);
 
-  if (type === 'purchase' && order && order.discountCents > 0) {
+  if (type === 'purchase' && order?.discountCents && !areAmountsHidden) {
     return i18n.t('wallet.saved', { amount: formatMoney(order.discountCents) });
   }
   if (order) {

@@ -78,7 +78,7 @@ export function ActivityRow({
         leading={renderAvatar(transaction)}
         title={getTransactionTitle(transaction)}
         isVerified={transaction.counterparty?.isVerified}
-        description={getTransactionSubtitle(transaction)}
+        description={getTransactionSubtitle(transaction, isHidden)}
         onPress={() => openReceipt(transaction)}
       >
         <Text

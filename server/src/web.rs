@@ -67,10 +67,11 @@ pub fn create_router(directory: &Path) -> Router {
 }
 
 fn create_hashed_file_router(directory: &Path) -> Router {
+    let files = ServeDir::new(directory).precompressed_br();
     let mut router = Router::new();
 
     for name in HASHED_DIRECTORIES {
-        router = router.route_service(&format!("/{name}/{{*file}}"), ServeDir::new(directory));
+        router = router.route_service(&format!("/{name}/{{*file}}"), files.clone());
     }
 
     router.route_layer(SetResponseHeaderLayer::overriding(

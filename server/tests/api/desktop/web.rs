@@ -1,6 +1,7 @@
 use std::fs;
 
 use ciranda_server::web::parse_web_directory;
+use reqwest::Method;
 use tempfile::TempDir;
 
 use crate::support::*;
@@ -57,6 +58,18 @@ async fn hashed_file_is_cached_for_a_year() {
         response.headers["cache-control"],
         "public, max-age=31536000, immutable"
     );
+}
+
+#[tokio::test]
+async fn serves_the_brotli_copy_to_a_client_that_accepts_it() {
+    let (app, directory) = start_with_web_build().await;
+    fs::write(directory.path().join("_expo/index-1a2b.js.br"), "brotli").unwrap();
+    let request = app.client.request(Method::GET, "/_expo/index-1a2b.js");
+
+    let response = TestResponse::from_request(request.header("accept-encoding", "br")).await;
+
+    assert_eq!(response.bytes, "brotli");
+    assert_eq!(response.headers["content-encoding"], "br");
 }
 
 #[tokio::test]

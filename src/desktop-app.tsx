@@ -8,9 +8,12 @@ import { createWebPlatform } from '@/platform/web/web-platform';
 import { ColorSchemeProvider } from '@/providers/color-scheme-provider';
 import { UiProvider } from '@/providers/ui-provider';
 import { OtherTabScreen } from '@/screens/desktop/other-tab-screen';
+import type { AppServicesOptions } from '@/services/app-services';
+
+export type DesktopAppProps = Omit<AppServicesOptions, 'platform'>;
 
 /** The app in a desktop browser. It reads no store until this tab holds the lock. */
-export function DesktopApp({ apiUrl }: { apiUrl: string }): ReactNode {
+export function DesktopApp(props: DesktopAppProps): ReactNode {
   const [platform] = useState(createWebPlatform);
   const [desktopWindow] = useState(createWebDesktopWindow);
   const [tabLock] = useState(createWebTabLock);
@@ -30,8 +33,8 @@ export function DesktopApp({ apiUrl }: { apiUrl: string }): ReactNode {
     case 'held':
       return (
         <App
+          {...props}
           platform={platform}
-          apiUrl={apiUrl}
           shell={<DesktopShell desktopWindow={desktopWindow} />}
         />
       );

@@ -1,18 +1,18 @@
 import { lazy, type ReactElement, Suspense } from 'react';
 
-import { DesktopApp } from '@/desktop-app';
+import { DesktopApp, type DesktopAppProps } from '@/desktop-app';
 
 // A bundle of its own, which members never download.
 const ReviewerConsole = lazy(() => import('@/reviewer-console'));
 
-export function WebApp({ apiUrl }: { apiUrl: string }): ReactElement {
+export function WebApp(props: DesktopAppProps): ReactElement {
   if (location.pathname !== '/review') {
-    return <DesktopApp apiUrl={apiUrl} />;
+    return <DesktopApp {...props} />;
   }
 
   return (
     <Suspense>
-      <ReviewerConsole apiUrl={apiUrl} />
+      <ReviewerConsole apiUrl={props.apiUrl} />
     </Suspense>
   );
 }

@@ -76,6 +76,7 @@ export function createMemoryLinks(): MemoryLinks {
 
 export interface MemoryNotifications extends Notifications {
   launchTap: NotificationData | null;
+  presented: NotificationData[];
   setPushToken(pushToken: string): void;
   simulateTap(data: NotificationData): void;
 }
@@ -85,6 +86,7 @@ export function createMemoryNotifications(): MemoryNotifications {
   const taps = createEmitter<NotificationData>();
   const notifications: MemoryNotifications = {
     launchTap: null,
+    presented: [],
     getPushToken: async () => pushToken.get(),
     onPushTokenChange: pushToken.subscribe,
     setPushToken: pushToken.set,
@@ -95,6 +97,11 @@ export function createMemoryNotifications(): MemoryNotifications {
     },
     onTap: taps.subscribe,
     simulateTap: taps.emit,
+    async dismiss(shouldDismiss) {
+      notifications.presented = notifications.presented.filter(
+        (data) => !shouldDismiss(data),
+      );
+    },
   };
   return notifications;
 }

@@ -10,4 +10,6 @@ export interface Notifications {
   /** Returns the notification whose tap launched the app, at most once. */
   takeLaunchTap(): NotificationData | null;
   onTap(listener: (data: NotificationData) => void): Unsubscribe;
+  /** Removes the notifications that the system shows and `shouldDismiss` selects. */
+  dismiss(shouldDismiss: (data: NotificationData) => boolean): Promise<void>;
 }

@@ -2,8 +2,10 @@ import {
   addNotificationResponseReceivedListener,
   addPushTokenListener,
   clearLastNotificationResponse,
+  dismissNotificationAsync,
   getDevicePushTokenAsync,
   getLastNotificationResponse,
+  getPresentedNotificationsAsync,
   type NotificationResponse,
 } from 'expo-notifications';
 
@@ -33,5 +35,12 @@ export const nativeNotifications: Notifications = {
       listener(consumeResponse(response));
     });
     return () => subscription.remove();
+  },
+  async dismiss(shouldDismiss) {
+    for (const { request } of await getPresentedNotificationsAsync()) {
+      if (shouldDismiss(request.content.data ?? {})) {
+        await dismissNotificationAsync(request.identifier);
+      }
+    }
   },
 };

@@ -6,4 +6,5 @@ export const webNotifications: Notifications = {
   onPushTokenChange: () => () => undefined,
   takeLaunchTap: () => null,
   onTap: () => () => undefined,
+  dismiss: async () => undefined,
 };

@@ -14,6 +14,7 @@ import {
   type MomentService,
   startMoments,
 } from '@/services/moments/moment-service';
+import { startNotificationDismissal } from '@/services/push/notification-dismissal';
 import {
   type PushRegistration,
   startPushRegistration,
@@ -53,6 +54,7 @@ export async function startAccountServices(
   const moments = await startMoments(context, media);
   startHistoryTransferUpdates(context, messaging);
   const calls = startCalls(context, messaging);
+  startNotificationDismissal(context, messaging.store);
   const push = startPushRegistration(context);
   const wallet = await startWallet(context);
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/common/tab-bar';
 import { useLocaleSync } from '@/hooks/account/use-locale-sync';
+import { useChangeFailureToasts } from '@/hooks/chats/use-change-failure-toasts';
 import { useFriendSummary } from '@/hooks/friends/use-friend-summary';
 import { useUnreadChatCount } from '@/hooks/messaging/use-unread-chat-count';
 import { useUnreadActivityCount } from '@/hooks/moments/use-moment-activity';
@@ -31,6 +32,7 @@ export function PhoneTabs(): ReactElement {
   const unreadChatCount = useUnreadChatCount();
 
   useLocaleSync();
+  useChangeFailureToasts();
   useSettingsReturn();
 
   return (

@@ -10,9 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ChatIllustration } from '@/components/common/chat-illustration';
 import { EmptyState } from '@/components/common/empty-state';
 import { ErrorState } from '@/components/common/error-state';
-import { showToast } from '@/components/ui/toast';
 import { usePlatform } from '@/hooks/app/use-platform';
-import { useActionFailureListener } from '@/hooks/messaging/use-action-failure-listener';
 import { useMessageActions } from '@/hooks/messaging/use-message-actions';
 import { useTimeline } from '@/hooks/messaging/use-timeline';
 import { createStyles } from '@/hooks/use-theme';
@@ -50,12 +48,6 @@ export function ConversationBody({
   const { sendRestriction } = chat.conversation;
   const overlayRow =
     overlay && timeline.rows.find((row) => row.key === overlay.messageId);
-
-  useActionFailureListener((action) => {
-    if (isFocused) {
-      showToast(t(`conversation.actionFailure.${action}`), 'danger');
-    }
-  });
 
   const handlers = useMemo<Omit<MessageHandlers, 'jumpToMessage'>>(
     () => ({

@@ -146,7 +146,7 @@ test('new chat without matching contacts', async ({
   await expect(page.getByText(t('chats.empty.title'))).toBeVisible();
   await phone.goOffline();
   await openChat(page, t('chats.newChat'));
-  await expect(page.getByText(t('chats.contacts.errorTitle'))).toBeVisible();
+  await expect(page.getByText(t('common.offlineTitle'))).toBeVisible();
   await captureScreen(page, 'chats/new-chat-offline');
 
   await phone.goOnline();

@@ -26,6 +26,8 @@ export interface MessagingState {
   typingUserIds: Record<string, string[]>;
   deviceNotices: Record<string, DeviceNotice[]>;
   users: Record<string, ChatUser>;
+  /** The storage keys, of the drafts or the send queue, whose last write failed. */
+  unsavedKeys: string[];
 }
 
 export type MessagingStore = StoreApi<MessagingState>;
@@ -39,7 +41,17 @@ export function createMessagingStore(): MessagingStore {
     typingUserIds: {},
     deviceNotices: {},
     users: {},
+    unsavedKeys: [],
   }));
+}
+
+export function findDirectChat(
+  store: MessagingStore,
+  peerId: string,
+): StoredConversation | undefined {
+  return Object.values(store.getState().conversations).find(
+    ({ peer }) => peer?.id === peerId,
+  );
 }
 
 export function storeUsers(store: MessagingStore, users: ChatUser[]): void {

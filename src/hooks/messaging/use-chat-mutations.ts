@@ -5,15 +5,20 @@ import type {
   GroupChanges,
   NewGroup,
 } from '@/services/messaging/conversations/conversation-actions';
+import { findDirectChat } from '@/state/messaging-store';
 
 import { useMessaging } from './use-messaging';
 
 /** Resolves to the conversation's id. */
 type ChatMutation<Input> = UseMutationResult<string, Error, Input>;
 
+/** A chat that is on the device opens without a request, so also offline. */
 export function useOpenDirectChat(): ChatMutation<string> {
-  const { openDirectChat } = useMessaging();
-  return useMutation({ mutationFn: (userId) => openDirectChat(userId) });
+  const { openDirectChat, store } = useMessaging();
+  return useMutation({
+    mutationFn: async (userId) =>
+      findDirectChat(store, userId)?.id ?? openDirectChat(userId),
+  });
 }
 
 export function useCreateGroup(): ChatMutation<NewGroup> {

@@ -52,6 +52,8 @@ export const conversation = {
     'attachment-rejected': "Not sent. The attachment wasn't accepted.",
     rejected: 'Not sent.',
   },
+  saveFailed:
+    "We couldn't save your drafts and unsent messages. Free up some space before you close Ciranda.",
   actionFailure: {
     edit: "We couldn't edit the message.",
     reaction: "We couldn't save your reaction.",

@@ -54,6 +54,8 @@ export const conversation: Catalog['conversation'] = {
     'attachment-rejected': 'Não enviada. O anexo não foi aceito.',
     rejected: 'Não enviada.',
   },
+  saveFailed:
+    'Não foi possível salvar seus rascunhos e mensagens não enviadas. Libere espaço antes de fechar o Ciranda.',
   actionFailure: {
     edit: 'Não foi possível editar a mensagem.',
     reaction: 'Não foi possível salvar sua reação.',

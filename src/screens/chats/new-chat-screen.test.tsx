@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { errorResponse } from '@test/fake-api';
 import { fillField, pressButton } from '@test/interactions';
@@ -76,4 +76,43 @@ it('offers Retry when the contact lookup fails', async () => {
 
   await screen.findByText("We couldn't check your contacts");
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  async function renderOffline() {
+    const { app, account, bruno } = await createContactScenario();
+    app.platform.permissions.setStatus('contacts', 'granted');
+    await account.messaging.openDirectChat(bruno.user.id);
+    app.platform.network.setOnline(false);
+    await app.render('new-chat');
+    await screen.findByText('@bruno');
+
+    return app;
+  }
+
+  it('shows the banner as the only notice', async () => {
+    await renderOffline();
+
+    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+    expect(screen.queryByText("We couldn't check your contacts")).toBeNull();
+  });
+
+  it('opens an existing chat without creating it again', async () => {
+    const app = await renderOffline();
+
+    await pressButton(/@bruno/);
+
+    await screen.findByLabelText('Message');
+    expect(app.api.getRequests('POST', '/conversations/direct')).toHaveLength(
+      1,
+    );
+  });
+
+  it('looks up the contacts once the connection returns', async () => {
+    const app = await renderOffline();
+
+    await act(async () => app.platform.network.setOnline(true));
+
+    expect(await screen.findByText('@bruno · Bruninho')).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,7 @@
 import type { MessagingState, MessagingStore } from '@/state/messaging-store';
 
 import type { MessagingContext } from './messaging-context';
-import { persistOnChange } from './persist-on-change';
+import { persistUserInput } from './persist-user-input';
 
 const STORAGE_KEY = 'messaging:drafts';
 const SAVE_DELAY_MS = 200;
@@ -14,14 +14,11 @@ export async function startDraftStorage(
   const drafts = await storage.get<MessagingState['drafts']>(STORAGE_KEY);
   store.setState({ drafts: drafts ?? {} });
 
-  persistOnChange(context, {
+  persistUserInput(context, {
     store,
+    storageKey: STORAGE_KEY,
     delayMs: SAVE_DELAY_MS,
-    async save(state, savedState) {
-      if (state.drafts !== savedState.drafts) {
-        await storage.set(STORAGE_KEY, state.drafts);
-      }
-    },
+    selectValue: (state) => state.drafts,
   });
 }
 

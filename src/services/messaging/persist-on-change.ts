@@ -13,8 +13,8 @@ interface Persistence<State> {
 }
 
 /**
- * Saves a store after it changes, and at once when the app goes to the
- * background or the account stops.
+ * Saves a store after it changes, and at once when the app leaves or enters the
+ * foreground or the account stops. Each of these also repeats a failed save.
  */
 export function persistOnChange<State>(
   context: AccountContext,
@@ -43,13 +43,7 @@ export function persistOnChange<State>(
   const unsubscribeStore = store.subscribe(() => {
     timer ??= setTimeout(flushChanges, delayMs);
   });
-  const unsubscribeAppState = context.platform.appState.subscribe(
-    (isForeground) => {
-      if (!isForeground) {
-        void flushChanges();
-      }
-    },
-  );
+  const unsubscribeAppState = context.platform.appState.subscribe(flushChanges);
 
   context.onStop(() => {
     unsubscribeStore();

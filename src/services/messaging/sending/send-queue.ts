@@ -7,7 +7,7 @@ import { reportBackgroundError } from '../background-errors';
 import { selectLaterTime } from '../conversations/conversation-order';
 import type { ChangeAction } from '../history/stored-message';
 import type { MessagingContext } from '../messaging-context';
-import { persistOnChange } from '../persist-on-change';
+import { persistUserInput } from '../persist-user-input';
 import type { SendFailure } from '../view-models';
 import { listStagedFiles } from './attachment-upload';
 import type { SendItem } from './item-sender';
@@ -75,14 +75,11 @@ export async function startSendQueue(
 
   const storedItems = await storage.get<QueuedItem[]>(STORAGE_KEY);
   queueStore.setState({ items: storedItems ?? [] });
-  persistOnChange(context, {
+  persistUserInput(context, {
     store: queueStore,
+    storageKey: STORAGE_KEY,
     delayMs: 0,
-    async save(state, savedState) {
-      if (state.items !== savedState.items) {
-        await storage.set(STORAGE_KEY, state.items);
-      }
-    },
+    selectValue: (state) => state.items,
   });
   worker.startSending();
 

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
 import type { Schemas } from '@/services/api/types';
-import type { MessagingState } from '@/state/messaging-store';
+import { findDirectChat, type MessagingState } from '@/state/messaging-store';
 import { logError } from '@/utils/log-error';
 
 import type { MessagingContext } from '../messaging-context';
@@ -84,9 +84,7 @@ export async function loadPinnedKeys({
   ): void {
     addNotice(conversationId, userId, afterSequenceNumber);
 
-    const directChat = Object.values(store.getState().conversations).find(
-      ({ peer }) => peer?.id === userId,
-    );
+    const directChat = findDirectChat(store, userId);
     if (directChat && directChat.id !== conversationId) {
       addNotice(directChat.id, userId);
     }

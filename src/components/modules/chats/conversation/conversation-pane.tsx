@@ -14,6 +14,7 @@ import { ChatState } from '../chat-state';
 import { ConversationBody } from './conversation-body';
 import { ConversationHeader } from './conversation-header';
 import { NonFriendBar } from './non-friend-bar';
+import { SaveFailureBanner } from './save-failure-banner';
 import { TimelineSkeleton } from './timeline-skeleton';
 
 interface Props {
@@ -49,6 +50,7 @@ export function ConversationPane({
           <OfflineBanner message={t('chats.offline')} />
         </View>
       )}
+      <SaveFailureBanner />
       <ChatState state={chatState} skeleton={<TimelineSkeleton />}>
         {(chat) => (
           <>

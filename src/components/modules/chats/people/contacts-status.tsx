@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '@/components/common/list-skeleton';
 import { showErrorToast } from '@/components/ui/toast';
 import { usePlatform } from '@/hooks/app/use-platform';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { People } from '@/hooks/users/use-people';
 import { getErrorMessage } from '@/i18n/error-message';
 
@@ -11,15 +12,16 @@ import { PeopleNotice } from './people-notice';
 
 type Props = Pick<People, 'contactsPermission' | 'contactsQuery'>;
 
-/** Every state of the contacts section except a list of matches. */
+/** Every state of the contacts section except a list of matches, and offline, which has a banner. */
 export function ContactsStatus({
   contactsPermission: permission,
   contactsQuery: query,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { device, links } = usePlatform();
+  const isOnline = useIsOnline();
 
-  if (device.type === 'desktop' || permission.status === null) {
+  if (device.type === 'desktop' || permission.status === null || !isOnline) {
     return null;
   }
 

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { ListSkeleton } from '@/components/common/list-skeleton';
 import { NextPageButton } from '@/components/common/next-page-button';
 import { QueryState } from '@/components/common/query-state';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { usePeople } from '@/hooks/users/use-people';
 import type { ChatUser } from '@/services/messaging/view-models';
 import type { Person } from '@/services/contacts/people-rows';
@@ -36,6 +37,11 @@ export function PeopleList({
   const query = searchText.trim();
   const { people, friendsQuery, searchQuery, ...contacts } = usePeople(query);
   const isSearching = query !== '';
+  const isOnline = useIsOnline();
+  // One notice is enough: the offline banner, or the contacts' error above the list.
+  const hasOtherNotice = isOnline
+    ? !isSearching && contacts.contactsQuery.isError
+    : people.length > 0;
 
   if (isSearching && people.length === 0) {
     return (
@@ -75,8 +81,7 @@ export function PeopleList({
       ListFooterComponent={
         <>
           <NextPageButton query={friendsQuery} />
-          {/* Both requests usually fail together, and one notice is enough. */}
-          {(isSearching || !contacts.contactsQuery.isError) && (
+          {!hasOtherNotice && (
             <QueryState<unknown>
               query={isSearching ? searchQuery : friendsQuery}
               skeleton={<ListSkeleton rowCount={3} />}

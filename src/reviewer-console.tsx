@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { SheetPresentationContext } from '@/components/ui/sheet-context';
 import { useConsoleSignIn } from '@/hooks/review/use-console-sign-in';
 import { ReviewerSessionContext } from '@/hooks/review/use-reviewer-session';
+import { ColorSchemeProvider } from '@/providers/color-scheme-provider';
 import { UiProvider } from '@/providers/ui-provider';
 import { ConsoleScreen } from '@/screens/reviewer-console/console-screen';
 import { ConsoleSignInScreen } from '@/screens/reviewer-console/console-sign-in-screen';
@@ -17,18 +18,20 @@ export default function ReviewerConsole({
   const { session, hasExpired, signIn } = useConsoleSignIn(apiUrl);
 
   return (
-    <SheetPresentationContext value="dialog">
-      <UiProvider>
-        {session ? (
-          <ReviewerSessionContext value={session}>
-            <QueryClientProvider client={session.queryClient}>
-              <ConsoleScreen />
-            </QueryClientProvider>
-          </ReviewerSessionContext>
-        ) : (
-          <ConsoleSignInScreen hasExpired={hasExpired} onSignIn={signIn} />
-        )}
-      </UiProvider>
-    </SheetPresentationContext>
+    <ColorSchemeProvider>
+      <SheetPresentationContext value="dialog">
+        <UiProvider>
+          {session ? (
+            <ReviewerSessionContext value={session}>
+              <QueryClientProvider client={session.queryClient}>
+                <ConsoleScreen />
+              </QueryClientProvider>
+            </ReviewerSessionContext>
+          ) : (
+            <ConsoleSignInScreen hasExpired={hasExpired} onSignIn={signIn} />
+          )}
+        </UiProvider>
+      </SheetPresentationContext>
+    </ColorSchemeProvider>
   );
 }

@@ -35,16 +35,16 @@ it('replaces a Moment that is no longer visible, with its comments', async () =>
 
 it('shows a comment while it is being sent', async () => {
   const { app } = await renderDetail(buildMoment(0));
-  app.api.on(
-    'POST',
-    '/moments/{momentId}/comments',
-    () => new Promise(() => undefined),
-  );
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  app.api.on('POST', '/moments/{momentId}/comments', () => response);
 
   await fillField('Add a comment', 'Lovely');
   await pressButton('Send comment');
 
   expect(await screen.findByText('Lovely')).toBeOnTheScreen();
+  // A request that is left open would time out after the environment is torn down.
+  await act(async () => sendResponse(buildComment()));
 });
 
 it('restores a failed comment, and sends it again with the same id', async () => {

@@ -35,7 +35,11 @@ export const account = {
       devices: 'Your devices and payment methods',
     },
     keptTitle: 'What we keep',
-    kept: 'Records of your payments, without your name',
+    kept: {
+      payments:
+        'Payments and orders with their notes, and any store you had, without your profile',
+      reports: 'Reports that involve you, until 180 days after their review',
+    },
     start: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
     confirmDescription: "Enter your password to confirm it's you.",

@@ -38,7 +38,11 @@ export const account: Catalog['account'] = {
       devices: 'Seus aparelhos e formas de pagamento',
     },
     keptTitle: 'O que guardamos',
-    kept: 'Os registros dos seus pagamentos, sem o seu nome',
+    kept: {
+      payments:
+        'Pagamentos e pedidos com suas mensagens, e a loja que você teve, sem o seu perfil',
+      reports: 'Denúncias que envolvem você, até 180 dias após a análise',
+    },
     start: 'Excluir minha conta',
     confirmTitle: 'Excluir sua conta para sempre?',
     confirmDescription: 'Digite sua senha para confirmar que é você.',

@@ -61,7 +61,14 @@ export function DeleteAccountScreen(): ReactElement {
         ))}
       </ListGroup>
       <ListGroup title={t('account.deletion.keptTitle')}>
-        <ListRow icon="receipt-outline" title={t('account.deletion.kept')} />
+        <ListRow
+          icon="receipt-outline"
+          title={t('account.deletion.kept.payments')}
+        />
+        <ListRow
+          icon="flag-outline"
+          title={t('account.deletion.kept.reports')}
+        />
       </ListGroup>
       {isConfirming && (
         <DeleteAccountSheet

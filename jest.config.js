@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@shopify/flash-list',
+  'cpf-cnpj-validator',
   'thumbhash',
 ];
 

@@ -7,6 +7,7 @@ import { seedFriends } from './friends';
 import { seedMoments } from './moments';
 import { seedReports } from './reports';
 import type { SeedAccounts } from './seed-accounts';
+import { seedStores } from './stores';
 import { createTestUser, type TestUser } from './test-user';
 import { seedVerifications } from './verification';
 import { seedPaymentCards, seedWallet } from './wallet';
@@ -18,6 +19,7 @@ const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedVerifications,
   seedFriends,
   seedWallet,
+  seedStores,
   seedCalls,
   seedChats,
   seedPaymentCards,

@@ -4,6 +4,7 @@ import type { NotificationData } from '@/platform/notifications';
 const PATHS_BY_ID_FIELD = [
   { idField: 'conversationId', pathPrefix: 'chats' },
   { idField: 'momentId', pathPrefix: 'moments' },
+  { idField: 'orderId', pathPrefix: 'orders' },
   { idField: 'splitBillId', pathPrefix: 'split-bills' },
   { idField: 'transactionId', pathPrefix: 'transactions' },
   { idField: 'userId', pathPrefix: 'users' },
@@ -13,6 +14,7 @@ const PATHS_BY_ID_FIELD = [
 const PATHS_BY_TYPE = new Map<unknown, string>([
   ['receiving_limit', 'wallet/limits'],
   ['verification', 'me/verification'],
+  ['store', 'my-store'],
 ]);
 
 /** Returns the deep-link path that a tap opens, or `null` to stay on the current screen. */

@@ -9,6 +9,7 @@ import { devicesScreens } from './areas/devices';
 import { friendsScreens } from './areas/friends';
 import { momentsScreens } from './areas/moments';
 import { verificationScreens } from './areas/verification';
+import { storesScreens } from './areas/stores';
 import { walletScreens } from './areas/wallet';
 import { PhoneTabs, tabPaths } from './phone-tabs';
 
@@ -26,6 +27,7 @@ export const phoneStack = createNativeStackNavigator({
         ...friendsScreens,
         ...momentsScreens,
         ...verificationScreens,
+        ...storesScreens,
         ...walletScreens,
       },
     },

@@ -9,9 +9,11 @@ import { useFriendSummary } from '@/hooks/friends/use-friend-summary';
 import { useUnreadChatCount } from '@/hooks/messaging/use-unread-chat-count';
 import { useUnreadActivityCount } from '@/hooks/moments/use-moment-activity';
 import { useSettingsReturn } from '@/hooks/verification/use-settings-return';
+import { useOpenOrderCount } from '@/hooks/stores/use-own-store';
 import { MeScreen } from '@/screens/account/me-screen';
 import { ChatsScreen } from '@/screens/chats/chats-screen';
 import { MomentsScreen } from '@/screens/moments/moments-screen';
+import { StoresScreen } from '@/screens/stores/stores-screen';
 import { WalletScreen } from '@/screens/wallet/wallet-screen';
 
 import type { TabRoutes } from './routes';
@@ -21,6 +23,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export const tabPaths: Record<Exclude<keyof TabRoutes, 'Calls'>, string> = {
   Chats: 'chats',
   Moments: 'moments',
+  Stores: 'stores',
   Wallet: 'wallet',
   Me: 'me',
 };
@@ -30,6 +33,7 @@ export function PhoneTabs(): ReactElement {
   const { data: friendSummary } = useFriendSummary();
   const unreadActivityCount = useUnreadActivityCount();
   const unreadChatCount = useUnreadChatCount();
+  const openOrderCount = useOpenOrderCount();
 
   useLocaleSync();
   useChangeFailureToasts();
@@ -49,6 +53,11 @@ export function PhoneTabs(): ReactElement {
         name="Moments"
         component={MomentsScreen}
         options={{ title: t('tabs.moments'), tabBarBadge: unreadActivityCount }}
+      />
+      <Tab.Screen
+        name="Stores"
+        component={StoresScreen}
+        options={{ title: t('tabs.stores'), tabBarBadge: openOrderCount }}
       />
       <Tab.Screen
         name="Wallet"

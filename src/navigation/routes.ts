@@ -10,6 +10,7 @@ import type { DevicesRoutes } from './areas/devices';
 import type { FriendsRoutes } from './areas/friends';
 import type { MomentsRoutes } from './areas/moments';
 import type { VerificationRoutes } from './areas/verification';
+import type { StoresRoutes } from './areas/stores';
 import type { WalletRoutes } from './areas/wallet';
 
 export type TabRoutes = {
@@ -17,6 +18,7 @@ export type TabRoutes = {
   /** Only on the desktop. */
   Calls: undefined;
   Moments: undefined;
+  Stores: undefined;
   Wallet: undefined;
   Me: undefined;
 };
@@ -32,6 +34,7 @@ export type RootRoutes = {
   MomentsRoutes &
   VerificationRoutes &
   PasswordResetRoutes &
+  StoresRoutes &
   WalletRoutes;
 
 export interface ScreenProps<Name extends keyof RootRoutes> {

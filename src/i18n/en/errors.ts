@@ -77,6 +77,18 @@ export const errors = {
   call_ended: 'This call has already ended.',
   already_in_call:
     'You’re in another call on a different device. Leave it first.',
+  tax_id_taken: 'Another store is registered with this CPF or CNPJ.',
+  store_not_editable:
+    "Your store was already approved, so its name and tax ID can't change.",
+  store_not_approved: "Your store can't be edited until it's approved.",
+  product_limit_reached: 'A store can have up to 500 products.',
+  own_store: "You can't buy from your own store.",
+  out_of_stock: "Out of stock. You weren't charged.",
+  total_changed:
+    "The total changed, and you weren't charged. Check the new amount and confirm again.",
+  payment_declined:
+    "The card was declined, and you weren't charged. Go back to choose another way to pay.",
+  order_action_not_allowed: 'This order just changed. Check its status first.',
   user_blocked: 'You blocked this person. Unblock them first.',
   user_unavailable: "This person isn't available.",
   not_friends: "Someone you chose isn't your friend anymore.",

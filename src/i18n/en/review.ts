@@ -5,6 +5,8 @@ export const review = {
   offline: "You're offline. The queues may be out of date.",
   sections: {
     identities: 'Identities',
+    stores: 'Stores',
+    refunds: 'Refunds',
     reports: 'Reports',
     history: 'History',
   },

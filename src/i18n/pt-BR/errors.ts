@@ -78,6 +78,19 @@ export const errors: Catalog['errors'] = {
   call_ended: 'Esta chamada já terminou.',
   already_in_call:
     'Você está em outra chamada em outro dispositivo. Saia dela primeiro.',
+  tax_id_taken: 'Já existe uma loja com este CPF ou CNPJ.',
+  store_not_editable:
+    'Sua loja já foi aprovada, então o nome e o documento não podem mudar.',
+  store_not_approved: 'Sua loja só pode ser editada depois de aprovada.',
+  product_limit_reached: 'Uma loja pode ter até 500 produtos.',
+  own_store: 'Você não pode comprar na sua própria loja.',
+  out_of_stock: 'Esgotado. Nada foi cobrado.',
+  total_changed:
+    'O total mudou e nada foi cobrado. Confira o novo valor e confirme de novo.',
+  payment_declined:
+    'O cartão foi recusado e nada foi cobrado. Volte e escolha outra forma de pagamento.',
+  order_action_not_allowed:
+    'Este pedido acabou de mudar. Confira a situação dele.',
   user_blocked: 'Você bloqueou esta pessoa. Desbloqueie primeiro.',
   user_unavailable: 'Esta pessoa não está disponível.',
   not_friends: 'Alguém que você escolheu não está mais entre seus amigos.',

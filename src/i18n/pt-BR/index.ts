@@ -6,6 +6,7 @@ import { auth } from './auth';
 import { calls } from './calls';
 import { chatInfo } from './chat-info';
 import { chats } from './chats';
+import { checkout } from './checkout';
 import { common } from './common';
 import { conversation } from './conversation';
 import { desktop } from './desktop';
@@ -14,12 +15,16 @@ import { errors } from './errors';
 import { friends } from './friends';
 import { media } from './media';
 import { moments } from './moments';
+import { myStore } from './my-store';
+import { orders } from './orders';
 import { paymentMethods } from './payment-methods';
 import { privacy } from './privacy';
 import { reports } from './reports';
 import { review } from './review';
 import { scanner } from './scanner';
 import { splitBills } from './split-bills';
+import { storeReview } from './store-review';
+import { stores } from './stores';
 import { tabs } from './tabs';
 import { verification } from './verification';
 import { wallet } from './wallet';
@@ -31,6 +36,7 @@ export const ptBR: Catalog = {
   calls,
   chatInfo,
   chats,
+  checkout,
   common,
   conversation,
   desktop,
@@ -39,12 +45,16 @@ export const ptBR: Catalog = {
   friends,
   media,
   moments,
+  myStore,
+  orders,
   paymentMethods,
   privacy,
   reports,
   review,
   scanner,
   splitBills,
+  storeReview,
+  stores,
   tabs,
   verification,
   wallet,

@@ -7,6 +7,8 @@ export const review: Catalog['review'] = {
   offline: 'Você está sem internet. As filas podem estar desatualizadas.',
   sections: {
     identities: 'Identidades',
+    stores: 'Lojas',
+    refunds: 'Reembolsos',
     reports: 'Denúncias',
     history: 'Histórico',
   },

@@ -12,6 +12,7 @@ import {
 } from '@/components/modules/account/profile-summary';
 import { SignOutRow } from '@/components/modules/account/sign-out-row';
 import { FriendsLinkRow } from '@/components/modules/friends/friends-link-row';
+import { MyStoreRow } from '@/components/modules/stores/my-store/my-store-row';
 import { VerificationCard } from '@/components/modules/verification/verification-card';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -53,6 +54,7 @@ export function MeScreen(): ReactElement {
                 onPress={() => navigation.navigate('MyMoments')}
               />
               <FriendsLinkRow />
+              <MyStoreRow />
             </ListGroup>
             <ListGroup>
               <ListRow

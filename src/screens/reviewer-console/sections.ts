@@ -5,7 +5,9 @@ import type { Catalog } from '@/i18n/en';
 import type { Schemas } from '@/services/api/types';
 
 import { HistoryScreen } from './history-screen';
+import { RefundQueueScreen } from './refund-queue-screen';
 import { ReportQueueScreen } from './report-queue-screen';
+import { StoreQueueScreen } from './store-queue-screen';
 import { VerificationQueueScreen } from './verification-queue-screen';
 
 interface ConsoleSection {
@@ -24,6 +26,20 @@ export const consoleSections: [ConsoleSection, ...ConsoleSection[]] = [
     selectedIcon: 'shield-checkmark',
     screen: VerificationQueueScreen,
     getCount: (summary) => summary.verificationCount,
+  },
+  {
+    name: 'stores',
+    icon: 'storefront-outline',
+    selectedIcon: 'storefront',
+    screen: StoreQueueScreen,
+    getCount: (summary) => summary.storeCount,
+  },
+  {
+    name: 'refunds',
+    icon: 'receipt-outline',
+    selectedIcon: 'receipt',
+    screen: RefundQueueScreen,
+    getCount: (summary) => summary.refundCount,
   },
   {
     name: 'reports',

@@ -24,6 +24,10 @@ import {
   type VerificationService,
 } from '@/services/verification/verification-service';
 import {
+  startStores,
+  type StoreService,
+} from '@/services/stores/store-service';
+import {
   startWallet,
   type WalletService,
 } from '@/services/wallet/wallet-service';
@@ -38,6 +42,7 @@ export interface AccountServices extends AccountContext {
   moments: MomentService;
   push: PushRegistration;
   verification: VerificationService;
+  stores: StoreService;
   wallet: WalletService;
 }
 
@@ -57,6 +62,7 @@ export async function startAccountServices(
   startNotificationDismissal(context, messaging.store);
   const push = startPushRegistration(context);
   const wallet = await startWallet(context);
+  const stores = await startStores(context);
 
   return {
     ...context,
@@ -67,6 +73,7 @@ export async function startAccountServices(
     moments,
     push,
     verification: await startVerification(context, media),
+    stores,
     wallet,
   };
 }

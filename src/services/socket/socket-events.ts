@@ -14,6 +14,8 @@ export type ServerEvents = {
   'presence:changed': Schemas['Presence'];
   'devices:changed': Schemas['DevicesChanged'];
   'split:changed': Schemas['SplitBillChanged'];
+  'order:changed': Schemas['OrderChanged'];
+  'store:changed': Schemas['StoreChanged'];
   'wallet:changed': Schemas['WalletChanged'];
   'user:changed': Schemas['UserChanged'];
   'verification:changed': Schemas['VerificationChanged'];

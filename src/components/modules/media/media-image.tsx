@@ -1,4 +1,9 @@
-import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
+import {
+  Image,
+  type ImageContentFit,
+  type ImageProps,
+  type ImageStyle,
+} from 'expo-image';
 import type { ReactElement } from 'react';
 import type { StyleProp } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,6 +23,7 @@ interface MediaImageProps {
   /** Decodes every pixel instead of those that fit the view. */
   isZoomable?: boolean;
   style?: StyleProp<ImageStyle>;
+  onLoad?: ImageProps['onLoad'];
 }
 
 /** A photo or GIF from the media cache. `style` sets its size, so nothing shifts when it loads. */
@@ -28,6 +34,7 @@ export function MediaImage({
   accessibilityLabel,
   isZoomable = false,
   style,
+  onLoad,
 }: MediaImageProps): ReactElement {
   const { data: uri } = useMediaUri(source);
   const isMotionReduced = useReducedMotion();
@@ -46,6 +53,7 @@ export function MediaImage({
       accessible={accessibilityLabel !== undefined}
       accessibilityLabel={accessibilityLabel ?? ''}
       style={style}
+      onLoad={onLoad}
     />
   );
 }

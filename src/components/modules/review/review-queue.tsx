@@ -22,6 +22,8 @@ interface QueueRow {
   user: Schemas['UserSummary'];
   /** Defaults to the user's name. */
   title?: string;
+  /** Replaces the waiting time. */
+  description?: string;
   waitingSince: string;
 }
 
@@ -118,7 +120,10 @@ function Row({ row, selected, onPress }: RowProps): ReactElement {
           {title}
         </Text>
         <Text variant="small" color="textSecondary">
-          {t('review.queue.waiting', { time: formatElapsedTime(waitingSince) })}
+          {row.description ??
+            t('review.queue.waiting', {
+              time: formatElapsedTime(waitingSince),
+            })}
         </Text>
       </View>
     </Pressable>

@@ -15,10 +15,10 @@ export function ReceiptLinks({
   transaction: Transaction;
 }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard } = usePlatform();
+  const { clipboard, device } = usePlatform();
   const navigation = useAppNavigation();
   const openChat = useOpenChat();
-  const { conversationId, splitBillId } = transaction;
+  const { conversationId, order, splitBillId } = transaction;
 
   async function copyId(): Promise<void> {
     await clipboard.copyText(transaction.id);
@@ -32,6 +32,13 @@ export function ReceiptLinks({
           icon="pie-chart-outline"
           title={t('wallet.receipt.viewSplit')}
           onPress={() => navigation.navigate('SplitBill', { splitBillId })}
+        />
+      )}
+      {order && device.type !== 'desktop' && (
+        <ListRow
+          icon="receipt-outline"
+          title={t('orders.view')}
+          onPress={() => navigation.navigate('Order', { orderId: order.id })}
         />
       )}
       {conversationId && (

@@ -14,21 +14,28 @@ export interface CheckoutPayment {
 /** The wallet balance is selected until the buyer chooses or adds a card. */
 export function useCheckoutPayment(): CheckoutPayment {
   const choice = usePaymentMethodChoice(['card']);
-  const [isCardSelected, setIsCardSelected] = useState(false);
+  const [isCardChosen, setIsCardChosen] = useState(false);
+  const [cardCountBeforeAdding, setCardCountBeforeAdding] = useState(Infinity);
+  const isCardSelected =
+    isCardChosen || choice.methods.length > cardCountBeforeAdding;
 
   return {
     cardChoice: {
       ...choice,
       selectedMethod: isCardSelected ? choice.selectedMethod : undefined,
       selectMethod(id) {
-        setIsCardSelected(true);
+        setIsCardChosen(true);
         choice.selectMethod(id);
       },
       addMethod(type) {
-        setIsCardSelected(true);
+        setIsCardChosen(isCardSelected);
+        setCardCountBeforeAdding(choice.methods.length);
         choice.addMethod(type);
       },
     },
-    selectWallet: () => setIsCardSelected(false),
+    selectWallet() {
+      setIsCardChosen(false);
+      setCardCountBeforeAdding(Infinity);
+    },
   };
 }

@@ -16,6 +16,7 @@ import type {
   DeliveryAddress,
   Order,
 } from '@/services/stores/types';
+import type { IdempotentResponse } from '@/services/wallet/idempotent-requests';
 import type { PaymentMethod } from '@/services/wallet/types';
 import type { Cart } from '@/state/shopping-store';
 
@@ -43,7 +44,7 @@ export function useCheckout(
   const [confirmedTotalCents, setConfirmedTotalCents] = useState(0);
   const deliveryAddress = quote.requiresAddress ? savedAddress : undefined;
 
-  async function send(): Promise<Order> {
+  async function send(): Promise<IdempotentResponse<Order>> {
     try {
       return await placeOrder(account, {
         cart,
@@ -62,12 +63,14 @@ export function useCheckout(
 
   const confirmation = usePaymentConfirmation({
     send,
-    onSuccess(order) {
+    onSuccess({ result: order, isRetry }) {
       // Back from the order leads to the directory, not to a paid checkout.
       navigation.popTo('Tabs', { screen: 'Stores' });
       navigation.navigate('Order', { orderId: order.id });
 
-      if (order.status === 'paid') {
+      if (isRetry) {
+        showToast(t('checkout.orderedOnce'));
+      } else if (order.status === 'paid') {
         showToast(t('checkout.paid'));
       }
     },

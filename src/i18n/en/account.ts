@@ -57,7 +57,7 @@ export const account = {
       order_unsettled: {
         message:
           "An order isn't settled yet. Cancel it, or wait until the store is paid.",
-        action: 'Wallet',
+        action: 'Orders',
       },
     },
   },

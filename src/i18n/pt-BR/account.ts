@@ -61,7 +61,7 @@ export const account: Catalog['account'] = {
       order_unsettled: {
         message:
           'Um pedido ainda não foi concluído. Cancele-o ou espere a loja receber.',
-        action: 'Carteira',
+        action: 'Pedidos',
       },
     },
   },

@@ -7,14 +7,13 @@ export const checkout: Catalog['checkout'] = {
   discount: 'Desconto no app ({{percent}}%)',
   total: 'Total',
   payWith: 'Pagar com',
-  walletBalance: 'Saldo da carteira',
-  available: '{{amount}} disponíveis',
   protection: 'Guardamos seu pagamento até 7 dias após a entrega.',
   pay: 'Pagar {{amount}}',
   confirmTitle: 'Pedido para {{storeName}}',
   confirmDescription:
     'Até o envio, você pode cancelar e receber tudo de volta.',
   paid: 'Pago. A loja recebeu seu pedido.',
+  orderedOnce: 'Este é o seu pedido. Ele foi feito uma vez só.',
   stockChanged: 'O estoque mudou antes do pagamento.',
   reviewCart: 'Rever carrinho',
   stockIssues: {

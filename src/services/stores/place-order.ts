@@ -1,8 +1,7 @@
-import { sortBy } from 'es-toolkit';
-
 import type { AccountServices } from '@/services/account/account-services';
 import { hasErrorCode } from '@/services/api/api-error';
 import { unwrapResponse } from '@/services/api/client';
+import type { IdempotentResponse } from '@/services/wallet/idempotent-requests';
 import type { Cart } from '@/state/shopping-store';
 
 import { toRequestItems } from './carts';
@@ -20,6 +19,10 @@ export interface OrderRequest {
 
 class PaymentDeclinedError extends Error {
   readonly code = 'payment_declined';
+}
+
+function isDeclined(order: Order): boolean {
+  return order.cancellationReason === 'payment_declined';
 }
 
 async function findLatestOrder(
@@ -47,7 +50,7 @@ async function sendOrder(
   try {
     return await unwrapResponse(account.api.POST('/orders', { body }));
   } catch (error) {
-    // An attempt with another card, address or total already ordered this cart, and its response was lost.
+    // An attempt with other items, card, address or total already placed an order, and its response was lost.
     const earlierOrder =
       hasErrorCode(error, 'idempotency_conflict') &&
       (await findLatestOrder(account, storeId));
@@ -60,28 +63,42 @@ async function sendOrder(
   }
 }
 
-/** Orders `request.cart` at most once and empties it. A declined card rejects and keeps the cart. */
+/**
+ * Places at most one order, and removes its products from the cart. A declined card rejects and keeps the cart.
+ * The fingerprint omits the items: after a lost response, the lowered stock can force the buyer to change them.
+ */
 export async function placeOrder(
   account: AccountServices,
   request: OrderRequest,
-): Promise<Order> {
-  const storeId = request.cart.store.id;
-  const items = sortBy(toRequestItems(request.cart), ['productId']);
-  const { result: order } = await account.wallet.sendIdempotentRequest(
-    ['order', storeId, items],
-    (idempotencyKey) => sendOrder(account, request, idempotencyKey),
+): Promise<IdempotentResponse<Order>> {
+  const { cart } = request;
+
+  async function send(idempotencyKey: string): Promise<Order> {
+    const order = await sendOrder(account, request, idempotencyKey);
+    cacheOrder(account, order);
+    invalidateOrder(account, order.id);
+
+    // The cart changes before the key is dropped, so that no restart finds a full cart without a key.
+    if (!isDeclined(order)) {
+      const orderedIds = order.items.map((item) => item.productId);
+      account.stores.carts.setItems(
+        cart.store.id,
+        cart.items.filter((item) => !orderedIds.includes(item.productId)),
+      );
+    }
+
+    return order;
+  }
+
+  const response = await account.wallet.sendIdempotentRequest(
+    ['order', cart.store.id],
+    send,
   );
-
-  cacheOrder(account, order);
-  invalidateOrder(account, order.id);
-
-  if (order.cancellationReason === 'payment_declined') {
+  if (isDeclined(response.result)) {
     throw new PaymentDeclinedError(
-      `The card of order ${order.id} was declined`,
+      `The card of order ${response.result.id} was declined`,
     );
   }
 
-  account.stores.carts.setItems(storeId, []);
-
-  return order;
+  return response;
 }

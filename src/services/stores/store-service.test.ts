@@ -113,6 +113,18 @@ describe('placeOrder', () => {
     expect(secondRequest.body).toEqual(firstRequest.body);
   });
 
+  it('reuses the idempotency key when the quantity changes after a lost response', async () => {
+    const app = await startWithCart();
+    app.api.on('POST', '/orders', () => errorResponse(500, 'internal_error'));
+    await expect(orderFirstCart(app)).rejects.toThrow();
+    app.account.stores.carts.setQuantity('store-1', 'product-1', 2);
+
+    await expect(orderFirstCart(app)).rejects.toThrow();
+
+    const [first, second] = app.api.getRequests('POST', '/orders');
+    expect(second.body.idempotencyKey).toBe(first.body.idempotencyKey);
+  });
+
   it('returns the earlier order when a retry differs from it', async () => {
     const app = await startWithCart();
     app.api.on('POST', '/orders', () =>
@@ -122,7 +134,7 @@ describe('placeOrder', () => {
       buildPage([buildOrder({ id: 'earlier-order' })]),
     );
 
-    const order = await orderFirstCart(app);
+    const { result: order } = await orderFirstCart(app);
 
     expect(order.id).toBe('earlier-order');
   });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/banner';
 import type { DeletionRefusal } from '@/hooks/account/use-delete-account-form';
 import { useAppNavigation } from '@/hooks/app/use-app-navigation';
+import { usePlatform } from '@/hooks/app/use-platform';
 import { formatMoney } from '@/i18n/format-money';
 
 interface Props {
@@ -18,6 +19,9 @@ export function DeletionRefusalBanner({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { device } = usePlatform();
+  // The desktop has no order screens.
+  const hasNextStep = code !== 'order_unsettled' || device.type !== 'desktop';
 
   function openNextStep(): void {
     onLeave();
@@ -26,8 +30,9 @@ export function DeletionRefusalBanner({
       case 'balance_remaining':
         return navigation.navigate('Withdraw');
       case 'transaction_pending':
-      case 'order_unsettled':
         return navigation.popTo('Tabs', { screen: 'Wallet' });
+      case 'order_unsettled':
+        return navigation.navigate('Orders');
     }
   }
 
@@ -37,10 +42,14 @@ export function DeletionRefusalBanner({
       message={t(`account.deletion.refusals.${code}.message`, {
         amount: formatMoney(balanceCents),
       })}
-      action={{
-        label: t(`account.deletion.refusals.${code}.action`),
-        onPress: openNextStep,
-      }}
+      action={
+        hasNextStep
+          ? {
+              label: t(`account.deletion.refusals.${code}.action`),
+              onPress: openNextStep,
+            }
+          : undefined
+      }
     />
   );
 }

@@ -17,6 +17,7 @@ import { useCheckoutPayment } from '@/hooks/stores/use-checkout-payment';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSpendingRefusal } from '@/hooks/wallet/use-spending-refusal';
 import { formatMoney } from '@/i18n/format-money';
+import { isTransientError } from '@/services/api/api-error';
 import { getCartLines, hasStockIssue } from '@/services/stores/cart-lines';
 import type { CheckoutQuote } from '@/services/stores/types';
 import type { Cart } from '@/state/shopping-store';
@@ -47,8 +48,12 @@ export function CheckoutForm({ cart, quote, header }: Props): ReactElement {
   const { confirmation, confirmedTotalCents, deliveryAddress } = checkout;
   const walletRefusal = useSpendingRefusal(quote.totalCents, confirmation);
   const refusal = card ? null : walletRefusal;
-  // After the payment, the stock already excludes this order.
-  const lines = getCartLines(cart, confirmation.isSuccess ? undefined : quote);
+  // Once the request is sent, the quoted stock may already exclude this order.
+  const isSent =
+    confirmation.isPending ||
+    confirmation.isSuccess ||
+    isTransientError(confirmation.error);
+  const lines = getCartLines(cart, isSent ? undefined : quote);
 
   const footer = (
     <>

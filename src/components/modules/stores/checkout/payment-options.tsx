@@ -7,15 +7,14 @@ import { OptionRow } from '@/components/ui/option-row';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/config/theme';
 import type { CheckoutPayment } from '@/hooks/stores/use-checkout-payment';
-import { useWallet } from '@/hooks/wallet/use-wallet';
-import { formatMoney } from '@/i18n/format-money';
+import { useBalanceHint } from '@/hooks/wallet/use-balance-hint';
 
 export function PaymentOptions({
   cardChoice,
   selectWallet,
 }: CheckoutPayment): ReactElement {
   const { t } = useTranslation();
-  const { data: wallet } = useWallet();
+  const balanceHint = useBalanceHint();
 
   return (
     <View>
@@ -24,11 +23,8 @@ export function PaymentOptions({
       </Text>
       <OptionRow
         icon="wallet-outline"
-        title={t('checkout.walletBalance')}
-        description={
-          wallet &&
-          t('checkout.available', { amount: formatMoney(wallet.balanceCents) })
-        }
+        title={t('wallet.ownBalance')}
+        description={balanceHint}
         selected={!cardChoice.selectedMethod}
         onPress={selectWallet}
       />

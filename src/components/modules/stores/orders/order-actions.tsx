@@ -45,7 +45,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           onPress={() => setOpenAction(action)}
         />
       ))}
-      {openAction && (
+      {openAction && actions.includes(openAction) && (
         <OrderActionSheet
           order={order}
           action={openAction}

@@ -29,7 +29,7 @@ export function getTextContext(order: Order): { context: string | undefined } {
 export function getPaymentName(
   card: Order['paymentMethod'] | undefined,
 ): string {
-  return card ? getPaymentMethodName(card) : i18n.t('checkout.walletBalance');
+  return card ? getPaymentMethodName(card) : i18n.t('wallet.ownBalance');
 }
 
 /** The owner never learns which card paid. */

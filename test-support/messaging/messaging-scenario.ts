@@ -30,6 +30,7 @@ export function getRows(
     users: state.users,
     deviceNotices: state.deviceNotices[conversationId] ?? [],
     unreadRange: null,
+    pageStartIds: [],
   });
 }
 

@@ -10,6 +10,7 @@ import {
 } from '@/services/messaging/views/timeline';
 
 import { useMessagingState, useSendQueueState } from './use-messaging';
+import { usePageStartIds } from './use-page-start-ids';
 
 /** An unchanged row keeps its identity, so a memoized row component skips rendering. */
 export function useTimelineRows(
@@ -26,6 +27,7 @@ export function useTimelineRows(
   const deviceNotices = useMessagingState(
     (state) => state.deviceNotices[conversationId],
   );
+  const pageStartIds = usePageStartIds(history);
 
   const [stabilize] = useState(() =>
     createListStabilizer<TimelineRow>(({ key }) => key),
@@ -43,6 +45,7 @@ export function useTimelineRows(
         users,
         deviceNotices: deviceNotices ?? [],
         unreadRange,
+        pageStartIds,
       }),
     );
   }, [
@@ -54,5 +57,6 @@ export function useTimelineRows(
     users,
     deviceNotices,
     unreadRange,
+    pageStartIds,
   ]);
 }

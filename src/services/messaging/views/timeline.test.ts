@@ -17,11 +17,20 @@ function buildMessage(sequenceNumber, senderId, time = '2026-03-01T10:00') {
   };
 }
 
-function buildRows(messages, { nextBefore = null, unreadRange = null } = {}) {
+function buildRows(
+  messages,
+  {
+    nextBefore = null,
+    unreadRange = null,
+    type = 'direct',
+    pageStartIds = [],
+  } = {},
+) {
   return buildTimeline({
     ownUserId: 'ana',
     conversation: {
       id: 'c',
+      type,
       deliveredSequenceNumber: 0,
       readSequenceNumber: 0,
     },
@@ -30,6 +39,7 @@ function buildRows(messages, { nextBefore = null, unreadRange = null } = {}) {
     users,
     deviceNotices: [],
     unreadRange,
+    pageStartIds,
   });
 }
 
@@ -45,6 +55,20 @@ it('separates local days', () => {
 
   expect(describeRows(rows)).toEqual(['day', 'm1', 'day', 'm2']);
 });
+
+it.each([
+  ['group', true],
+  ['direct', false],
+])(
+  'in a %s chat, isFirstInGroup is %s below an older page of the same sender',
+  (type, expected) => {
+    const messages = [buildMessage(8, 'bruno'), buildMessage(9, 'bruno')];
+
+    const rows = buildRows(messages, { type, pageStartIds: ['m9'] });
+
+    expect(rows.at(-1).isFirstInGroup).toBe(expected);
+  },
+);
 
 it('puts no separator above a day that may begin on an older page', () => {
   const rows = buildRows([buildMessage(9, 'ana')], { nextBefore: 9 });

@@ -18,6 +18,8 @@ interface TimelineSources extends ChatSources {
   history: History;
   deviceNotices: DeviceNotice[];
   unreadRange: UnreadRange | null;
+  /** The messages that were shown before the page above them was loaded. */
+  pageStartIds: string[];
 }
 
 function getPosition(message: ChatMessage): number {
@@ -56,6 +58,7 @@ function listUnreadMessages(
 function isSameGroup(
   previous: TimelineRow | undefined,
   next: TimelineRow | undefined,
+  { conversation, pageStartIds }: TimelineSources,
 ): boolean {
   if (previous?.type !== 'message' || next?.type !== 'message') {
     return false;
@@ -65,8 +68,14 @@ function isSameGroup(
   const isSameSender = first.isOwn
     ? second.isOwn
     : first.sender?.id === second.sender?.id && !second.isOwn;
+  // A row that lost its sender name to an older page would move the rows below it.
+  const keepsSenderName =
+    conversation.type === 'group' &&
+    !second.isOwn &&
+    pageStartIds.includes(second.id);
   return (
     isSameSender &&
+    !keepsSenderName &&
     first.body.type !== 'reference' &&
     second.body.type !== 'reference' &&
     Date.parse(second.createdAt) - Date.parse(first.createdAt) <=
@@ -74,13 +83,16 @@ function isSameGroup(
   );
 }
 
-function markGroups(rows: TimelineRow[]): TimelineRow[] {
+function markGroups(
+  rows: TimelineRow[],
+  sources: TimelineSources,
+): TimelineRow[] {
   return rows.map((row, index) =>
     row.type === 'message'
       ? {
           ...row,
-          isFirstInGroup: !isSameGroup(rows[index - 1], row),
-          isLastInGroup: !isSameGroup(row, rows[index + 1]),
+          isFirstInGroup: !isSameGroup(rows[index - 1], row, sources),
+          isLastInGroup: !isSameGroup(row, rows[index + 1], sources),
         }
       : row,
   );
@@ -144,5 +156,5 @@ export function buildTimeline(sources: TimelineSources): TimelineRow[] {
   }
   addNoticesBefore(Infinity);
 
-  return markGroups(rows);
+  return markGroups(rows, sources);
 }

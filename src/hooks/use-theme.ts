@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,14 +11,15 @@ export function useTheme(): Theme {
   return useContext(ColorSchemeContext) === 'dark' ? darkTheme : lightTheme;
 }
 
-/** Builds one style sheet per theme and returns a hook that selects the current one. */
+/** Returns a hook for the current theme's style sheet. A sheet is built on first use, not at startup. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
-  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  const getStyles = memoize((theme: Theme) =>
+    StyleSheet.create(buildStyles(theme)),
+  );
 
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme());
   };
 }

@@ -1,5 +1,5 @@
-const BATCH_SIZE = 32;
-const TIME_SLICE_MS = 16;
+const BATCH_SIZE = 16;
+const TIME_SLICE_MS = 12;
 
 /**
  * Maps `items` in order and yields to the event loop after each time slice.

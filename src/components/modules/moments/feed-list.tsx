@@ -1,6 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -62,19 +72,21 @@ export function FeedList({ feed, moments }: Props): ReactElement {
     }
   }
 
-  function renderRow(row: FeedRow): ReactElement {
-    return 'owner' in row ? (
-      <MomentCard
-        moment={row}
-        onOpenOverlay={setOverlay}
-        onOpenComments={() =>
-          navigation.navigate('MomentDetail', { momentId: row.id })
-        }
-      />
-    ) : (
-      <View style={styles.spacer} />
-    );
-  }
+  const renderRow = useCallback<ListRenderItem<FeedRow>>(
+    ({ item }) =>
+      'owner' in item ? (
+        <MomentCard
+          moment={item}
+          onOpenOverlay={setOverlay}
+          onOpenComments={() =>
+            navigation.navigate('MomentDetail', { momentId: item.id })
+          }
+        />
+      ) : (
+        <View style={styles.spacer} />
+      ),
+    [navigation],
+  );
 
   return (
     <View style={styles.container}>
@@ -84,7 +96,7 @@ export function FeedList({ feed, moments }: Props): ReactElement {
         data={[SPACER_ROW, ...shownMoments]}
         keyExtractor={(row) => row.id}
         getItemType={(row) => ('owner' in row ? row.media.length : row.id)}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={renderRow}
         ListFooterComponent={<FeedFooter feed={feed} />}
         refreshControl={<RefreshControl {...refreshProps} />}
         onEndReached={loadNextPage}

@@ -97,9 +97,14 @@ export function startCallSession(
   }
 
   function handleLocalMediaChange(): void {
-    update({ localMedia: localMedia.getState() });
+    const { microphone, camera } = current.localMedia;
+    const state = localMedia.getState();
+
+    update({ localMedia: state });
     mesh.links.forEach((link) => link.updateLocalTracks());
-    renewLease();
+    if (state.microphone !== microphone || state.camera !== camera) {
+      renewLease();
+    }
   }
 
   function applyCall(call: Call): void {

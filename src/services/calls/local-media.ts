@@ -4,7 +4,9 @@ import type { CaptureStatus, LocalMediaState } from '@/state/call-store';
 import { logError } from '@/utils/log-error';
 import { createTaskQueue } from '@/utils/task-queue';
 
-type CaptureDevice = 'microphone' | 'camera';
+const CAPTURE_DEVICES = ['microphone', 'camera'] as const;
+
+type CaptureDevice = (typeof CAPTURE_DEVICES)[number];
 
 interface Capture {
   status: CaptureStatus;
@@ -15,7 +17,10 @@ interface Capture {
 export interface LocalMedia {
   getState(): LocalMediaState;
   getTracks(): MediaTracks;
-  /** Opens the microphone and, unless that is denied, the camera. */
+  /**
+   * Resolves once the permissions are known. The devices open afterwards, while the
+   * call is being joined, and count as on until one fails to.
+   */
   start(): Promise<void>;
   toggleMicrophone(): Promise<void>;
   toggleCamera(): Promise<void>;
@@ -46,12 +51,22 @@ export function createLocalMedia(
     });
   }
 
-  async function requestPermission(name: CaptureDevice): Promise<boolean> {
-    const status = await permissions.getStatus(name);
-    const answer =
-      status === 'undetermined' ? await permissions.request(name) : status;
+  function reportFailure(name: CaptureDevice, error: unknown): void {
+    logError(`Opening the ${name} failed`, error);
+    captures[name] = { status: 'unavailable', track: null };
+  }
 
-    return answer === 'granted';
+  /** Asks for the permission, and sets the status that the device will have once open. */
+  async function prepareDevice(name: CaptureDevice): Promise<void> {
+    try {
+      const status = await permissions.getStatus(name);
+      const answer =
+        status === 'undetermined' ? await permissions.request(name) : status;
+
+      captures[name].status = answer === 'granted' ? 'on' : 'denied';
+    } catch (error) {
+      reportFailure(name, error);
+    }
   }
 
   function closeDevice(name: CaptureDevice): void {
@@ -62,25 +77,28 @@ export function createLocalMedia(
     }
   }
 
-  async function openDevice(name: CaptureDevice): Promise<void> {
-    try {
-      if (!(await requestPermission(name))) {
-        captures[name] = { status: 'denied', track: null };
-        return;
-      }
+  async function openPreparedDevice(name: CaptureDevice): Promise<void> {
+    if (captures[name].status !== 'on' || isClosed) {
+      return;
+    }
 
+    try {
       const track = await (name === 'camera'
         ? webRtc.openCamera(facing)
         : webRtc.openMicrophone());
       captures[name] = { status: 'on', track };
     } catch (error) {
-      logError(`Opening the ${name} failed`, error);
-      captures[name] = { status: 'unavailable', track: null };
+      reportFailure(name, error);
     }
 
     if (isClosed) {
       closeDevice(name);
     }
+  }
+
+  async function openDevice(name: CaptureDevice): Promise<void> {
+    await prepareDevice(name);
+    await openPreparedDevice(name);
   }
 
   /** A phone takes the camera from an app in the background; peers would see a frozen picture. */
@@ -116,13 +134,18 @@ export function createLocalMedia(
       video: captures.camera.track,
     }),
 
-    start: () =>
-      applyChange(async () => {
-        await openDevice('microphone');
+    async start() {
+      await applyChange(async () => {
+        await prepareDevice('microphone');
         if (captures.microphone.status !== 'denied' && !isClosed) {
-          await openDevice('camera');
+          await prepareDevice('camera');
         }
-      }),
+      });
+
+      void applyChange(async () => {
+        await Promise.all(CAPTURE_DEVICES.map(openPreparedDevice));
+      });
+    },
 
     toggleMicrophone: () =>
       applyChange(async () => {

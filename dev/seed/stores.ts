@@ -54,9 +54,9 @@ export async function seedStores(accounts: SeedAccounts): Promise<void> {
   await Promise.all([
     registerStore(lucia, SAMPLE_STORES.soap),
     addProducts(diego, ['bicycleService']),
-    addProducts(carla, ['dress', 'toteBag']),
-    addProducts(rafael, ['wateringCan', 'flowers', 'cactus']),
-    addProducts(bruno, ['honey', 'groundCoffee', 'cheeseBread']),
+    addProducts(carla, ['toteBag', 'dress']),
+    addProducts(rafael, ['flowers', 'wateringCan', 'cactus']),
+    addProducts(bruno, ['groundCoffee', 'honey', 'cheeseBread']),
   ]);
 
   const hat = await addProduct(carla, 'strawHat');

@@ -68,7 +68,7 @@ test('orders', async ({ seededUsers, openPhone, t }) => {
   );
   await openPath('orders');
   await pressMatchingButton(page, /Ateliê Maré/);
-  await capture(page, 'order-cancelled', t('orders.cancellation.buyer'));
+  await capture(page, 'order-cancelled', t('orders.cancellation.self'));
 });
 
 test('selling', async ({ seededUsers, openPhone, t }) => {

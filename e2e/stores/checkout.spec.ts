@@ -75,7 +75,10 @@ test('check 8: a removed card no longer appears at checkout', async ({
   await pressButton(page, 'Payment methods');
   await pressMatchingButton(page, /Visa ending 4242/);
   await pressSheetButton(page, 'Remove');
-  await pressSheetButton(page, 'Remove');
+  await page
+    .getByRole('dialog', { name: 'Remove Visa ending 4242?' })
+    .getByRole('button', { name: 'Remove' })
+    .click();
   await expect(page.getByText('Visa ending 4242')).toHaveCount(0);
   await openPath(`checkout/${product.storeId}`);
 

@@ -4,7 +4,7 @@ import { object, string, type StringSchema } from 'yup';
 import { i18n } from '@/i18n/i18n';
 import type { DeliveryAddress } from '@/services/stores/types';
 
-import { createTextSchema } from './stores';
+import { createTextSchema } from './text';
 
 const MAX_LINE_LENGTH = 120;
 const MAX_NUMBER_LENGTH = 20;

@@ -5,6 +5,7 @@ import { i18n } from '@/i18n/i18n';
 import { isValidTaxId } from '@/utils/tax-id';
 
 import { createAmountSchema } from './amount';
+import { createTextSchema } from './text';
 
 const MIN_STORE_NAME_LENGTH = 2;
 const MAX_STORE_NAME_LENGTH = 60;
@@ -30,12 +31,6 @@ function createIntegerSchema(max: number): StringSchema {
     message: () => i18n.t('stores.validation.integer', { max }),
     test: (text = '') => parseInteger(text) <= max,
   });
-}
-
-export function createTextSchema(maxLength: number): StringSchema {
-  return string()
-    .trim()
-    .max(maxLength, () => i18n.t('stores.validation.tooLong', { maxLength }));
 }
 
 export const storeSchema = object({

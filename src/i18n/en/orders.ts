@@ -71,6 +71,7 @@ export const orders = {
     releaseSuspended: 'On hold until the refund request is settled',
   },
   cancellation: {
+    self: 'You cancelled this order.',
     buyer: 'The buyer cancelled this order.',
     owner: 'The store cancelled this order.',
     payment_declined: 'The card was declined.',

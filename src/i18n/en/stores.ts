@@ -69,7 +69,6 @@ export const stores = {
   },
   validation: {
     required: 'Fill this in.',
-    tooLong: 'Use up to {{maxLength}} characters.',
     integer: 'Enter a whole number from 0 to {{max, number}}.',
     logo: 'Add your logo, or a photo of your store.',
     category: 'Choose a category.',

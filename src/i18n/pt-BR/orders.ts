@@ -72,6 +72,7 @@ export const orders: Catalog['orders'] = {
     releaseSuspended: 'Suspenso até a decisão sobre o reembolso',
   },
   cancellation: {
+    self: 'Você cancelou este pedido.',
     buyer: 'O cliente cancelou este pedido.',
     owner: 'A loja cancelou este pedido.',
     payment_declined: 'O cartão foi recusado.',

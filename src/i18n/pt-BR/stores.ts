@@ -72,7 +72,6 @@ export const stores: Catalog['stores'] = {
   },
   validation: {
     required: 'Preencha aqui.',
-    tooLong: 'Use até {{maxLength}} caracteres.',
     integer: 'Digite um número inteiro de 0 a {{max, number}}.',
     logo: 'Adicione seu logo ou uma foto da loja.',
     category: 'Escolha uma categoria.',

@@ -87,27 +87,29 @@ export function CheckoutForm({ cart, quote, header }: Props): ReactElement {
   );
 
   return (
-    <Screen scrollable header={header} footer={footer}>
-      {lines.map((line) => (
-        <ItemRow key={line.productId} item={line} imageSize={IMAGE_SIZE}>
-          <LineNotices line={line} />
-        </ItemRow>
-      ))}
-      <AddressRow
-        address={deliveryAddress}
-        isRequired={quote.requiresAddress}
-      />
-      <PaymentOptions {...payment} />
-      <TotalsCard
-        totals={quote}
-        discountPercent={quote.store.discountPercent}
-      />
-      <View style={styles.protection}>
-        <Icon name="shield-checkmark-outline" color="success" />
-        <Text variant="small" color="textSecondary" style={styles.text}>
-          {t('checkout.protection')}
-        </Text>
-      </View>
+    <>
+      <Screen scrollable header={header} footer={footer}>
+        {lines.map((line) => (
+          <ItemRow key={line.productId} item={line} imageSize={IMAGE_SIZE}>
+            <LineNotices line={line} />
+          </ItemRow>
+        ))}
+        <AddressRow
+          address={deliveryAddress}
+          isRequired={quote.requiresAddress}
+        />
+        <PaymentOptions {...payment} />
+        <TotalsCard
+          totals={quote}
+          discountPercent={quote.store.discountPercent}
+        />
+        <View style={styles.protection}>
+          <Icon name="shield-checkmark-outline" color="success" />
+          <Text variant="small" color="textSecondary" style={styles.text}>
+            {t('checkout.protection')}
+          </Text>
+        </View>
+      </Screen>
       <PaymentSheet
         confirmation={confirmation}
         title={t('checkout.confirmTitle', { storeName: quote.store.name })}
@@ -127,7 +129,7 @@ export function CheckoutForm({ cart, quote, header }: Props): ReactElement {
           ]}
         />
       </PaymentSheet>
-    </Screen>
+    </>
   );
 }
 

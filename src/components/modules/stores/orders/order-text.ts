@@ -87,7 +87,12 @@ function describeRefund(order: Order): string {
 
 export function getOrderSubtitle(order: Order): string {
   if (order.cancellationReason) {
-    return `${i18n.t(`orders.cancellation.${order.cancellationReason}`)} ${describeRefund(order)}`;
+    const reason =
+      order.cancellationReason === order.role
+        ? 'self'
+        : order.cancellationReason;
+
+    return `${i18n.t(`orders.cancellation.${reason}`)} ${describeRefund(order)}`;
   }
   if (order.status === 'refunded') {
     return describeRefund(order);

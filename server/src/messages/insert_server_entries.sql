@@ -30,6 +30,8 @@ updated AS (
         membership_version = membership_version + version_increment
     FROM change
     WHERE conversations.id = change.id
+      -- Keeps the scan on these rows even if it was planned while the table was empty.
+      AND conversations.id = ANY (ARRAY(SELECT id FROM locked))
     RETURNING conversations.id, last_sequence_number - entry_count AS previous_sequence_number
 )
 

@@ -3,10 +3,10 @@
 SELECT
     message.sequence_number,
     coalesce(reader.user_ids, '{}') AS "recipient_ids!",
-    EXISTS (
-        SELECT FROM devices
+    (
+        -- As a condition, the token could make the planner scan its index instead of the user's.
+        SELECT count(push_token) > 0 FROM devices
         WHERE user_id = ANY (reader.user_ids) AND user_id <> message.sender_id
-          AND push_token IS NOT NULL
     ) AS "has_push_device!"
 FROM messages message
 CROSS JOIN LATERAL (

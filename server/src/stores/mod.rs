@@ -16,7 +16,7 @@ use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-pub use closing::leave_marketplace;
+pub use closing::{leave_marketplace, lock_buyer_orders};
 pub use orders::{OrderChanged, OrderPushJob, advance_due_orders, apply_gateway_outcome};
 pub use product::can_view_product;
 pub use review::StorePushJob;

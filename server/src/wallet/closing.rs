@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::locked_wallets::LockedWallets;
 use super::splits::withdraw_from_split_bills;
 use crate::error::{ApiError, ApiResult, ErrorCode, ErrorDetails};
-use crate::stores::leave_marketplace;
+use crate::stores::{leave_marketplace, lock_buyer_orders};
 
 /// Closes the wallet of an account that is being deleted, so that nobody can pay it, and removes
 /// its payment methods and store. Refuses while money or an unsettled order remains.
@@ -16,6 +16,7 @@ pub async fn close_wallet(
     user_id: Uuid,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
+    lock_buyer_orders(connection, user_id).await?;
     withdraw_from_split_bills(connection, user_id).await?;
 
     let wallets = LockedWallets::acquire(connection, &[user_id], now).await?;

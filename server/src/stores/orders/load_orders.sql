@@ -40,6 +40,11 @@ SELECT
         SELECT status FROM transactions
         WHERE order_id = orders.id AND type = 'refund' AND status <> 'failed'
     ) AS "refund_status: TransactionStatus",
+    EXISTS (
+        SELECT FROM transactions
+        WHERE order_id = orders.id AND type = 'refund' AND status <> 'failed'
+          AND payment_method_id IS NULL
+    ) AS "is_refunded_to_wallet!",
     (
         SELECT ROW(status, reason, owner_response, reviewer_reason, created_at)::refund_request
         FROM refund_requests

@@ -133,6 +133,8 @@ pub struct OrderDetails {
     /// The status of the money that goes back to the buyer.
     #[schema(required)]
     pub refund_status: Option<TransactionStatus>,
+    /// Also true for an order paid by a card that declined the refund.
+    pub is_refunded_to_wallet: bool,
     #[schema(required)]
     pub refund_request: Option<RefundRequest>,
     #[serde(skip)]

@@ -114,6 +114,7 @@ async fn refunds_a_charge_that_succeeds_after_the_cancellation() {
         let order = shop.get_order(&order).await;
         assert_eq!(order["status"], "cancelled");
         assert_eq!(order["refundStatus"], "completed");
+        assert_eq!(order["isRefundedToWallet"], false);
         assert_eq!(list_refunds(shop).len(), 1);
     })
     .await;
@@ -149,6 +150,7 @@ async fn credits_the_wallet_when_the_card_declines_the_refund() {
             .expect_success();
 
         assert_eq!(cancelled["refundStatus"], "completed");
+        assert_eq!(cancelled["isRefundedToWallet"], true);
         assert_eq!(shop.buyer.get_balance_cents().await, 12_000);
     })
     .await;

@@ -131,6 +131,7 @@ export function buildOrder(
     releaseDueAt: null,
     releasedAt: null,
     refundStatus: null,
+    isRefundedToWallet: false,
     refundRequest: null,
     allowedActions: ['cancel'],
     ...overrides,

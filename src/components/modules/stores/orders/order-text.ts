@@ -67,7 +67,9 @@ export function getOrderTitle(order: Order): string {
 function describeRefund(order: Order): string {
   const values = {
     amount: formatMoney(order.totalCents),
-    method: getOrderPaymentName(order),
+    method: order.isRefundedToWallet
+      ? getPaymentName(null)
+      : getOrderPaymentName(order),
   };
 
   if (order.refundStatus === null) {

@@ -2,6 +2,7 @@ import { fillField, pressButton } from '../support/auth';
 import { captureScreen } from '../support/capture-screen';
 import { openSection, test } from '../support/console';
 import { expect } from '../support/fixtures';
+import { holdRequests } from '../support/hold-requests';
 
 test('sign-in', async ({ openConsole, t }) => {
   const page = await openConsole({ isSignedIn: false });
@@ -14,14 +15,11 @@ test('without data', async ({ openConsole, t }) => {
   await expect(page.getByText(t('review.queue.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'review/empty');
 
-  const response = Promise.withResolvers<void>();
-  await page.route('**/review/reports', (route) =>
-    response.promise.then(() => route.abort()),
-  );
+  const failRequests = await holdRequests(page, '**/review/reports');
   await openSection(page, t('review.sections.reports'));
   await captureScreen(page, 'review/loading');
 
-  response.resolve();
+  failRequests();
   await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
   await captureScreen(page, 'review/error');
 

@@ -8,6 +8,7 @@ import { fillField, pressButton } from '../support/auth';
 import { captureScreen } from '../support/capture-screen';
 import { openMessageActions } from '../support/chats';
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/hold-requests';
 import { addDocument } from '../support/verification';
 
 const UPLOAD_PATTERN = '**/media?purpose=verification_document';
@@ -28,14 +29,11 @@ test('steps', async ({ createUser, openPhone, t }) => {
   }
   await captureScreen(page, 'verification/submit');
 
-  const upload = Promise.withResolvers<void>();
-  await page.route(UPLOAD_PATTERN, (route) =>
-    upload.promise.then(() => route.abort()),
-  );
+  const failRequests = await holdRequests(page, UPLOAD_PATTERN);
   await pressButton(page, t('verification.submit.action'));
   await captureScreen(page, 'verification/uploading');
 
-  upload.resolve();
+  failRequests();
   await expect(page.getByText(t('errors.network_unavailable'))).toBeVisible();
   await captureScreen(page, 'verification/upload-failed');
 
@@ -57,14 +55,11 @@ test('loading and denied camera', async ({ createUser, openPhone, t }) => {
     path: 'me',
     permissions: { camera: 'denied' },
   });
-  const response = Promise.withResolvers<void>();
-  await page.route('**/me/verification', (route) =>
-    response.promise.then(() => route.abort()),
-  );
+  const failRequests = await holdRequests(page, '**/me/verification');
   await page.getByRole('button', { name: t('verification.title') }).click();
   await captureScreen(page, 'verification/loading');
 
-  response.resolve();
+  failRequests();
   await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
   await captureScreen(page, 'verification/error');
 

@@ -55,7 +55,8 @@ test('a changed password signs in on another phone', async ({
   await pressButton(page, 'Save password');
   await expect(page.getByText('Password changed.')).toBeVisible();
 
-  const { page: otherPage } = await openPhone(null, { path: 'sign-in' });
+  const { page: otherPage } = await openPhone(null);
+  await pressButton(otherPage, 'Sign in');
   await submitSignIn(otherPage, t, ana.login.email, 'maracatu9');
 
   await expect(otherPage.getByText('Start a conversation')).toBeVisible();

@@ -21,7 +21,7 @@ test('an ended session returns to sign-in', async ({ server, openConsole }) => {
   const page = await openConsole();
   await server.queryDatabase('DELETE FROM reviewer_sessions');
 
-  await openSection(page, 'Reports');
+  await page.reload();
 
   await expect(page.getByText('You were signed out.')).toBeVisible();
 });
@@ -74,7 +74,8 @@ test('a reported message leads to a suspension', async ({
   await pressButton(consolePage, 'Suspend account');
 
   await expect(page.getByText('Send me your code')).toHaveCount(0);
-  const { page: pedroPage } = await openPhone(null, { path: 'sign-in' });
+  const { page: pedroPage } = await openPhone(null);
+  await pressButton(pedroPage, 'Sign in');
   await submitSignIn(pedroPage, t, pedro.login.email, pedro.login.password);
   await expect(pedroPage.getByText('This account is suspended')).toBeVisible();
 });

@@ -72,7 +72,7 @@ export async function startAccountServices(
     messaging,
     moments,
     push,
-    verification: await startVerification(context, media),
+    verification: startVerification(context, media),
     stores,
     wallet,
   };

@@ -7,7 +7,6 @@ import type { MediaService } from '@/services/media/media-service';
 import type { StagedFile } from '@/services/media/types';
 import { logError } from '@/utils/log-error';
 
-const STAGED_FILES_KEY = 'verification/staged-files';
 /** Keeps the small print of a full page legible. */
 const MAX_PHOTO_EDGE_PX = 2400;
 const MAX_PDF_SIZE_BYTES = 10 * BYTES_PER_MEGABYTE;
@@ -29,40 +28,24 @@ export interface DocumentStaging {
   deleteDocuments(): Promise<void>;
 }
 
-/** Records each staged file, so that the next start deletes what a crash left behind. */
-export async function openDocumentStaging(
-  { storage, platform }: AccountContext,
+export function createDocumentStaging(
+  { platform }: AccountContext,
   { staging, preparePhoto }: MediaService,
-): Promise<DocumentStaging> {
-  const stagedFiles = (await storage.get<StagedFile[]>(STAGED_FILES_KEY)) ?? [];
-
-  function recordFiles(...files: StagedFile[]): Promise<void> {
-    stagedFiles.push(...files);
-
-    return storage.set(STAGED_FILES_KEY, stagedFiles);
-  }
-
-  async function deleteDocuments(): Promise<void> {
-    if (stagedFiles.length === 0) {
-      return;
-    }
-
-    try {
-      await staging.deleteFiles(stagedFiles.splice(0));
-      await storage.set(STAGED_FILES_KEY, stagedFiles);
-    } catch (error) {
-      logError('Could not delete the staged documents', error);
-    }
-  }
-
-  await deleteDocuments();
+): DocumentStaging {
+  // Not stored, so after a crash the next start deletes these files as orphans.
+  const stagedFiles: StagedFile[] = [];
 
   return {
-    deleteDocuments,
+    deleteDocuments: () =>
+      staging
+        .deleteFiles(stagedFiles.splice(0))
+        .catch((error: unknown) =>
+          logError('Could not delete the staged documents', error),
+        ),
 
     async stagePhoto(picked) {
       const { file, thumbnail } = await preparePhoto(picked, MAX_PHOTO_EDGE_PX);
-      await recordFiles(file, thumbnail);
+      stagedFiles.push(file, thumbnail);
 
       return { type: 'photo', file };
     },
@@ -71,7 +54,7 @@ export async function openDocumentStaging(
       const file = await staging
         .copyFile(uri, PDF_MIME_TYPE)
         .finally(() => platform.media.encoder.deleteTemporaryFile(uri));
-      await recordFiles(file);
+      stagedFiles.push(file);
 
       if (file.sizeBytes > MAX_PDF_SIZE_BYTES) {
         throw new MediaError(

@@ -2,7 +2,7 @@ import type { AccountContext } from '@/services/account/account-context';
 import { currentUserQueryKey } from '@/services/account/current-user';
 import type { MediaService } from '@/services/media/media-service';
 
-import { type DocumentStaging, openDocumentStaging } from './documents';
+import { createDocumentStaging, type DocumentStaging } from './documents';
 import {
   createVerificationSubmitter,
   type SubmitVerification,
@@ -15,10 +15,10 @@ export interface VerificationService extends DocumentStaging {
   submitVerification: SubmitVerification;
 }
 
-export async function startVerification(
+export function startVerification(
   context: AccountContext,
   media: MediaService,
-): Promise<VerificationService> {
+): VerificationService {
   const { socket, queryClient, onStop } = context;
   const sendSubmission = createVerificationSubmitter(context, media);
 
@@ -34,7 +34,7 @@ export async function startVerification(
   onStop(socket.on('user:changed', () => queryClient.invalidateQueries()));
 
   return {
-    ...(await openDocumentStaging(context, media)),
+    ...createDocumentStaging(context, media),
 
     async submitVerification(submission) {
       await sendSubmission(submission);

@@ -94,6 +94,6 @@ export function ReportSheet({ target, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   quote: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

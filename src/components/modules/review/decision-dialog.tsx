@@ -97,5 +97,9 @@ export function DecisionDialog({
 }
 
 const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
 });

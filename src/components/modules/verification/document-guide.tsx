@@ -6,11 +6,10 @@ import type { DocumentKind } from '@/services/verification/documents';
 
 /** A drawing of a well-framed document. It fills its parent. */
 export function DocumentGuide({ kind }: { kind: DocumentKind }): ReactElement {
-  const { primary, onPrimary, accent, surfaceRaised, textSecondary } =
-    useTheme().colors;
+  const { primary, onPrimary, accent } = useTheme().colors;
   const lineProps = {
-    stroke: textSecondary,
-    strokeOpacity: 0.35,
+    stroke: primary,
+    strokeOpacity: 0.2,
     strokeWidth: 5,
     strokeLinecap: 'round',
   } as const;
@@ -43,7 +42,7 @@ export function DocumentGuide({ kind }: { kind: DocumentKind }): ReactElement {
             width={120}
             height={156}
             rx={12}
-            fill={surfaceRaised}
+            fill={onPrimary}
           />
           <Rect x={84} y={36} width={32} height={32} rx={10} fill={primary} />
           <Path d="M91 53l9-9 9 9v8H91z" fill={onPrimary} />
@@ -67,7 +66,7 @@ export function DocumentGuide({ kind }: { kind: DocumentKind }): ReactElement {
             width={196}
             height={124}
             rx={14}
-            fill={surfaceRaised}
+            fill={onPrimary}
           />
           <Path d="M32 64V52q0-14 14-14h168q14 0 14 14v12z" fill={primary} />
           <Rect x={46} y={78} width={56} height={70} rx={10} fill={accent} />

@@ -102,7 +102,7 @@ export function SubmissionStep({
               : t('verification.submit.photo')
           }
         />
-        <Icon name="pencil-outline" size={18} color="primaryText" />
+        <Icon name="create-outline" size={18} color="primaryText" />
       </Pressable>
     );
   }

@@ -1,7 +1,8 @@
 import { SAMPLE_STORES } from '../../dev/stores/sample-stores';
 import { registerStore } from '../../dev/stores/store-client';
 import { fillField, pressButton, pressSheetButton } from '../support/auth';
-import { expect, openSection, test } from '../support/console';
+import { openSection, test } from '../support/console';
+import { expect } from '../support/fixtures';
 import { openCafe, pickPhotos, pressMatchingButton } from '../support/stores';
 import { expectText } from '../support/wallet';
 

@@ -3,7 +3,8 @@ import { sendOrderAction } from '@/services/stores/order-actions';
 import { buyProduct } from '../../dev/stores/store-client';
 import { addCard, fundWallet } from '../../dev/wallet/wallet-client';
 import { fillField, pressButton, pressSheetButton } from '../support/auth';
-import { expect, openSection, test } from '../support/console';
+import { openSection, test } from '../support/console';
+import { expect } from '../support/fixtures';
 import { openCafe, pressMatchingButton } from '../support/stores';
 import { countTransactions, expectText } from '../support/wallet';
 

@@ -80,9 +80,10 @@ it('offers Retry when the contact lookup fails', async () => {
 
 describe('offline', () => {
   async function renderOffline() {
-    const { app, account, bruno } = await createContactScenario();
+    const { app, account, bruno, chatId } = await createContactScenario();
     app.platform.permissions.setStatus('contacts', 'granted');
-    await account.messaging.openDirectChat(bruno.user.id);
+    await bruno.sendText(chatId, 'Oi');
+    await account.messaging.refreshList();
     app.platform.network.setOnline(false);
     await app.render('new-chat');
     await screen.findByText('@bruno');
@@ -103,9 +104,7 @@ describe('offline', () => {
     await pressButton(/@bruno/);
 
     await screen.findByLabelText('Message');
-    expect(app.api.getRequests('POST', '/conversations/direct')).toHaveLength(
-      1,
-    );
+    expect(app.api.getRequests('POST', '/conversations/direct')).toEqual([]);
   });
 
   it('looks up the contacts once the connection returns', async () => {

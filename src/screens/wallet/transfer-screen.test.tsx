@@ -174,8 +174,11 @@ it('offers no second confirmation after an idempotency conflict', async () => {
 
 it('keeps the sheet open while the transfer is pending', async () => {
   const app = await renderTransfer();
-  const response = Promise.withResolvers();
-  app.api.on('POST', '/wallet/transfers', () => response.promise);
+  let resolveResponse;
+  const response = new Promise((resolve) => {
+    resolveResponse = resolve;
+  });
+  app.api.on('POST', '/wallet/transfers', () => response);
   await sendForty();
   await waitFor(() =>
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled(),
@@ -187,7 +190,7 @@ it('keeps the sheet open while the transfer is pending', async () => {
   );
 
   expect(screen.getByText('Send this transfer?')).toBeVisible();
-  response.resolve(buildTransaction());
+  resolveResponse(buildTransaction());
   await screen.findByText('Transfer sent');
 });
 

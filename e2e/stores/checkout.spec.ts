@@ -79,7 +79,7 @@ test('check 8: a removed card no longer appears at checkout', async ({
     .getByRole('dialog', { name: 'Remove Visa ending 4242?' })
     .getByRole('button', { name: 'Remove' })
     .click();
-  await expect(page.getByText('Visa ending 4242')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /Visa/ })).toHaveCount(0);
   await openPath(`checkout/${product.storeId}`);
 
   await expect(page.getByRole('radio', { name: /Elo/ })).toBeVisible();

@@ -63,6 +63,7 @@ it('pays with a card when the balance is too low', async () => {
 
   await payOrder();
 
+  await screen.findByText('Order 1042');
   expect(getOrderBodies()).toMatchObject([{ paymentMethodId: 'method-visa' }]);
 });
 
@@ -74,6 +75,7 @@ it('sends no address for a service', async () => {
 
   await payOrder();
 
+  await screen.findByText('Order 1042');
   expect(getOrderBodies()[0]).not.toHaveProperty('deliveryAddress');
 });
 
@@ -90,6 +92,7 @@ it('asks for an address and normalizes it', async () => {
 
   await payOrder();
 
+  await screen.findByText('Order 1042');
   expect(getOrderBodies()[0].deliveryAddress).toEqual(ADDRESS);
 });
 
@@ -100,9 +103,11 @@ it('sends a changed total only after the buyer confirms it', async () => {
   await openWithCart(app, PATH);
   await payOrder();
   await screen.findByText(/The total changed/);
+  app.api.on('POST', '/orders', () => buildOrder());
 
   await pressButton('Pay R$45.00');
 
+  await screen.findByText('Order 1042');
   expect(getOrderBodies()).toMatchObject([
     { expectedTotalCents: 4100 },
     { expectedTotalCents: 4500 },
@@ -114,10 +119,13 @@ it('keeps the confirmed total when the quote is refreshed under the sheet', asyn
   await pressButton('Pay R$41.00');
   app.api.on('POST', '/checkout/quote', () => buildQuote({ totalCents: 4500 }));
   await act(async () => app.socket.receive('store:changed', {}));
-  await screen.findByLabelText('Total: R$45.00');
+  await screen.findByLabelText('Total: R$45.00', {
+    includeHiddenElements: true,
+  });
 
   await pressButton('Pay R$41.00');
 
+  await screen.findByText('Order 1042');
   expect(getOrderBodies()).toMatchObject([{ expectedTotalCents: 4100 }]);
 });
 

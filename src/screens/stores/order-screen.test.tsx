@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOrder } from '@test/builders/stores';
 import { buildPaymentMethod } from '@test/builders/wallet';
@@ -121,7 +121,9 @@ it("sends the owner's answer with a dispute", async () => {
 
   await pressButton('Dispute request');
 
-  expect(app.api.getRequests('POST', path)).toMatchObject([
-    { body: { reason: 'It left intact.' } },
-  ]);
+  await waitFor(() =>
+    expect(app.api.getRequests('POST', path)).toMatchObject([
+      { body: { reason: 'It left intact.' } },
+    ]),
+  );
 });

@@ -37,6 +37,15 @@ describe('every way of leaving stops the camera and the microphone', () => {
         app.socket.setConnected(true);
       },
     ],
+    [
+      '45 seconds without a connection',
+      ({ app }) => {
+        jest.useFakeTimers();
+        app.socket.setConnected(false);
+        jest.advanceTimersByTime(45_000);
+        jest.useRealTimers();
+      },
+    ],
     ['signing out', ({ app }) => app.services.session.signOut()],
   ])('%s', async (_name, leave) => {
     const scenario = await createCallScenario();
@@ -134,6 +143,19 @@ it('renews the lease when the server asks', async () => {
   expect(app.socket.getEmittedPayloads('call:renew')).toMatchObject([
     { participantId: OWN_PARTICIPANT_ID },
   ]);
+});
+
+it('cancels the disconnection timeout when the socket reconnects', async () => {
+  const { app, getState, joinFirst } = await createCallScenario();
+  await joinFirst();
+  jest.useFakeTimers();
+
+  app.socket.setConnected(false);
+  app.socket.setConnected(true);
+  await jest.advanceTimersByTimeAsync(45_000);
+  jest.useRealTimers();
+
+  expect(getState().current).not.toBeNull();
 });
 
 it('keeps its connections across a socket reconnection', async () => {

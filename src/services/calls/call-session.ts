@@ -18,6 +18,9 @@ import type { CallsContext } from './calls-context';
 import { createLocalMedia, type LocalMedia } from './local-media';
 import { createMesh } from './mesh';
 
+/** Longer than the server's lease, so the slot is already lost when it elapses. */
+const DISCONNECTION_TIMEOUT_MS = 45_000;
+
 /** This device's part in one call, from opening the camera to leaving. */
 export interface CallSession {
   localMedia: LocalMedia;
@@ -37,6 +40,7 @@ export function startCallSession(
   const localMedia = createLocalMedia(platform, handleLocalMediaChange);
   let iceServers: IceServer[] = [];
   let stopRingback: Unsubscribe | undefined;
+  let disconnectionTimer: ReturnType<typeof setTimeout> | undefined;
   let isFinished = false;
   let current: CurrentCall = {
     conversationId: target.conversationId,
@@ -60,12 +64,11 @@ export function startCallSession(
     mesh.close,
     localMedia.close,
     () => stopRingback?.(),
+    () => clearTimeout(disconnectionTimer),
     trackActiveSpeaker(mesh, (activeSpeakerId) => update({ activeSpeakerId })),
     registry.onCall(applyCall),
     socket.on('call:lease-expiring', renewLease),
-    socket.onConnectionChange((isSocketConnected) =>
-      update({ isSocketConnected }),
-    ),
+    socket.onConnectionChange(handleConnectionChange),
     socket.onResynchronize(() => {
       renewLease();
       mesh.links.forEach((link) => link.reconnect());
@@ -88,6 +91,17 @@ export function startCallSession(
       // Queued, so that a request to leave is sent before a background socket closes.
       void enqueueRequest(async () => releaseSocket());
       store.setState({ current: null, ended: ending && { ...ending, target } });
+    }
+  }
+
+  function handleConnectionChange(isSocketConnected: boolean): void {
+    update({ isSocketConnected });
+    clearTimeout(disconnectionTimer);
+    if (!isSocketConnected) {
+      disconnectionTimer = setTimeout(
+        () => finish({ reason: 'dropped' }),
+        DISCONNECTION_TIMEOUT_MS,
+      );
     }
   }
 

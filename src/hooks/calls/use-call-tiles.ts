@@ -1,12 +1,13 @@
 import { useAccount } from '@/hooks/app/use-account';
 import { useCurrentUser } from '@/hooks/app/use-current-user';
 import type { MediaTrack } from '@/platform/calls';
+import { toUserSummary } from '@/services/account/current-user';
 import type { ChatUser } from '@/services/messaging/view-models';
 import type { CurrentCall, PeerState } from '@/state/call-store';
 
 /** What the call screen shows of one participant. */
 export interface CallTile {
-  user: Pick<ChatUser, 'id' | 'displayName' | 'avatarUrl'>;
+  user: Omit<ChatUser, 'username'>;
   isOwn: boolean;
   status: PeerState['status'];
   /** Null while the camera is off. */
@@ -41,7 +42,9 @@ export function useCallTiles(current: CurrentCall): CallTiles {
   return {
     peerTiles,
     ownTile: {
-      user: ownUser ?? { id: userId, displayName: '', avatarUrl: null },
+      user: ownUser
+        ? toUserSummary(ownUser)
+        : { id: userId, displayName: '', avatarUrl: null, isVerified: false },
       isOwn: true,
       status: 'connected',
       videoTrack: localMedia.videoTrack,

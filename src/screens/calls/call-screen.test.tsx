@@ -48,6 +48,17 @@ describe('starting and answering', () => {
     expect(await findTile('Bruno Lima, Connecting…')).toBeOnTheScreen();
   });
 
+  it("shows a verified participant's badge in the participant list", async () => {
+    const { announceCall, getState } = await renderCall(2);
+    const [peer, ...others] = getState().current.call.participants;
+    const verifiedPeer = { ...peer, user: { ...peer.user, isVerified: true } };
+    act(() => void announceCall({ participants: [verifiedPeer, ...others] }));
+
+    await pressButton('People in the call');
+
+    expect(screen.getByRole('img', { name: 'Verified' })).toBeOnTheScreen();
+  });
+
   it('closes the ringing screen on Decline', async () => {
     const { ring } = await renderChat();
     act(ring);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { VerifiedBadge } from '@/components/common/verified-badge';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -30,10 +31,18 @@ function CallTitle({ current, chat }: Pick<Props, 'current' | 'chat'>) {
 
   return (
     <>
-      <Text role="heading" variant="label" numberOfLines={1}>
-        {chat?.title}
-      </Text>
-      <View style={styles.status}>
+      <View style={styles.line}>
+        <Text
+          role="heading"
+          variant="label"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {chat?.title}
+        </Text>
+        {chat?.peer?.isVerified && <VerifiedBadge />}
+      </View>
+      <View style={styles.line}>
         <Icon name="lock-closed" size={11} />
         <Text variant="caption" numberOfLines={1}>
           {chat?.type === 'group' ? `${status} · ${occupancy}` : status}
@@ -80,6 +89,7 @@ export function CallHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   title: { flex: 1, alignItems: 'center' },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
   trailing: { width: sizes.touchTarget },
 });

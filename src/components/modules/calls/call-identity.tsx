@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { VerifiedBadge } from '@/components/common/verified-badge';
 import { ChatAvatar } from '@/components/modules/chats/chat-avatar';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -78,16 +79,25 @@ export function CallIdentity({
         {isRinging && <Halos size={size} />}
         {chat && <ChatAvatar chat={chat} size={size} />}
       </View>
-      <Text role="heading" variant="title" align="center" numberOfLines={2}>
-        {chat?.title}
-      </Text>
-      <View style={[styles.status, detail !== undefined && styles.separated]}>
+      <View style={styles.line}>
+        <Text
+          role="heading"
+          variant="title"
+          align="center"
+          numberOfLines={2}
+          style={styles.lineText}
+        >
+          {chat?.title}
+        </Text>
+        {chat?.peer?.isVerified && <VerifiedBadge size={26} />}
+      </View>
+      <View style={[styles.line, detail !== undefined && styles.separated]}>
         {isRinging && <Icon name="lock-closed" size={14} />}
         <Text
           aria-live="polite"
           variant={detail ? 'heading' : 'body'}
           align="center"
-          style={styles.statusText}
+          style={styles.lineText}
         >
           {status}
         </Text>
@@ -120,8 +130,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.onPrimarySurface,
   },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   separated: { marginTop: spacing.lg },
-  statusText: { flexShrink: 1 },
+  lineText: { flexShrink: 1 },
   detail: { maxWidth: 280 },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Avatar } from '@/components/common/avatar';
+import { UserName } from '@/components/common/user-name';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -45,9 +46,10 @@ export function ParticipantPanel({ tiles, onClose }: Props): ReactElement {
               size={36}
             />
             <View style={styles.lines}>
-              <Text weight="semibold" numberOfLines={1}>
-                {getTileName(tile)}
-              </Text>
+              <UserName
+                name={getTileName(tile)}
+                verified={tile.user.isVerified}
+              />
               <Text variant="caption" color="textSecondary" numberOfLines={1}>
                 {listTileStates(tile).join(' · ')}
               </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -15,6 +15,7 @@ interface Props {
   name: string;
   verified?: boolean;
   variant?: TextVariant;
+  weight?: ComponentProps<typeof Text>['weight'];
   color?: ColorName;
   numberOfLines?: number;
 }
@@ -24,6 +25,7 @@ export function UserName({
   name,
   verified = false,
   variant = 'label',
+  weight,
   color,
   numberOfLines = 1,
 }: Props): ReactElement {
@@ -31,6 +33,7 @@ export function UserName({
     <View style={styles.row}>
       <Text
         variant={variant}
+        weight={weight}
         color={color}
         numberOfLines={numberOfLines}
         style={styles.name}

@@ -1,9 +1,9 @@
 import { memo, useCallback, type ReactElement } from 'react';
 import { Pressable as NativePressable, View } from 'react-native';
 
+import { UserName } from '@/components/common/user-name';
 import { MediaGrid } from '@/components/modules/media/media-grid';
 import { Pressable } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
 import { i18n } from '@/i18n/i18n';
@@ -63,19 +63,21 @@ export const MessageBubble = memo(function MessageBubble({
       ]}
     >
       {hasSenderName && (
-        <Text
-          variant="small"
-          weight="bold"
-          color="primaryText"
-          numberOfLines={1}
+        <View
           style={[
             styles.senderName,
             body.type === 'media' && styles.aboveMedia,
             quote && styles.aboveQuote,
           ]}
         >
-          {getSenderName(message)}
-        </Text>
+          <UserName
+            name={getSenderName(message)}
+            verified={message.sender?.isVerified}
+            variant="small"
+            weight="bold"
+            color="primaryText"
+          />
+        </View>
       )}
       {quote && (
         <Pressable

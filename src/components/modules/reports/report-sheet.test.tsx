@@ -48,7 +48,11 @@ it('sends the text of the message', async () => {
 it('withholds the text when the reporter chooses to', async () => {
   const app = await openReport();
 
-  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+  fireEvent(
+    await screen.findByLabelText('Send the message text'),
+    'valueChange',
+    false,
+  );
 
   expect(await sendReport(app)).not.toHaveProperty('messageText');
 });

@@ -5,10 +5,10 @@ import { formatLinkCode } from '@/services/devices/link-code';
 const STORAGE_KEY = 'stand-in:desktop-link-code';
 
 async function shareLinkCode(
-  request: Request,
+  requestBody: string,
   response: Response,
 ): Promise<void> {
-  const keys: Schemas['NewDevice'] = await request.json();
+  const keys: Schemas['NewDevice'] = JSON.parse(requestBody);
   const { id }: Schemas['DeviceLink'] = await response.json();
 
   localStorage.setItem(STORAGE_KEY, formatLinkCode({ linkId: id, keys }));
@@ -22,9 +22,15 @@ export const codeSharingTransport: Transport = {
       return networkTransport.fetch(request, init);
     }
 
-    const response = await networkTransport.fetch(request.clone(), init);
+    // A cloned request has a stream body, which the browser's tools cannot show.
+    const { url, method, headers } = request;
+    const body = await request.text();
+    const response = await networkTransport.fetch(
+      new Request(url, { method, headers, body }),
+      init,
+    );
     if (response.ok) {
-      await shareLinkCode(request, response.clone());
+      await shareLinkCode(body, response.clone());
     }
     return response;
   },

@@ -12,6 +12,7 @@ test('an edited display name survives a restart', async ({
   await fillField(page, 'Name', 'Aninha');
   await pressButton(page, 'Save');
   await expect(page.getByText('Aninha')).toBeVisible();
+  await expect(page).toHaveURL(/\/me$/);
 
   await restart();
 

@@ -35,10 +35,10 @@ it.each([
 });
 
 it('lists known people before other search results', () => {
-  const stranger = buildUserSummary({ id: 'user-bruna' });
+  const nonFriend = buildUserSummary({ id: 'user-bruna' });
 
-  expect(searchPeople(sources, [stranger, bruno], 'bru')).toMatchObject([
+  expect(searchPeople(sources, [nonFriend, bruno], 'bru')).toMatchObject([
     { user: bruno },
-    { user: stranger },
+    { user: nonFriend },
   ]);
 });

@@ -171,7 +171,7 @@ async fn updating_one_setting_keeps_the_other() {
 #[tokio::test]
 async fn phone_lookup_follows_the_privacy_setting() {
     let (app, [ana, friend]) = start_friends().await;
-    let stranger = app.create_test_user("stranger").await;
+    let non_friend = app.create_test_user("non_friend").await;
     let cases = [
         ("everyone", [true, true]),
         ("friends", [true, false]),
@@ -182,7 +182,7 @@ async fn phone_lookup_follows_the_privacy_setting() {
         update_privacy(&ana, json!({ "phoneVisibility": visibility })).await;
         let found = [
             is_found_by_phone(&friend, &ana).await,
-            is_found_by_phone(&stranger, &ana).await,
+            is_found_by_phone(&non_friend, &ana).await,
         ];
 
         assert_eq!(found, expected, "{visibility}");

@@ -59,7 +59,7 @@ async fn refuses_a_target_that_the_reporter_cannot_see() {
     let Scenario {
         app, ana, bruno, ..
     } = Scenario::start().await;
-    let stranger = app.create_test_user("carla").await;
+    let non_friend = app.create_test_user("carla").await;
     let moment_id = share_moment(&bruno).await;
     let comment_id = add_comment(&bruno, moment_id).await;
     let chat = app.open_direct_conversation(&ana, &bruno).await;
@@ -70,7 +70,7 @@ async fn refuses_a_target_that_the_reporter_cannot_see() {
         ("comment", comment_id),
         ("message", message_id),
     ] {
-        post_report(&stranger, target_type, target_id)
+        post_report(&non_friend, target_type, target_id)
             .await
             .assert_error(404, "not_found");
     }

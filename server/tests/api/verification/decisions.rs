@@ -15,10 +15,10 @@ async fn approval_sends_the_badge_to_chat_partners_and_not_to_strangers() {
     let scenario = Scenario::start().await;
     let app = &scenario.app;
     let bruno = app.create_test_user("bruno").await;
-    let stranger = app.create_test_user("carla").await;
+    let non_friend = app.create_test_user("carla").await;
     app.open_direct_conversation(&scenario.ana, &bruno).await;
     let mut bruno_socket = app.connect_socket(&bruno).await;
-    let mut stranger_socket = app.connect_socket(&stranger).await;
+    let mut stranger_socket = app.connect_socket(&non_friend).await;
 
     scenario.approve().await;
 

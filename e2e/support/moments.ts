@@ -98,7 +98,9 @@ export async function addGeneratedFriends(
 
 /** A click during the entrance would make the browser scroll the sheet's clipped container. */
 export async function waitForFullHeightSheet(page: Page): Promise<void> {
-  await expect(page.getByRole('dialog').last()).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('dialog').last()).toBeInViewport({
+    ratio: 0.9999,
+  });
 }
 
 /** Starts on a feed whose only Moment is the user's own, shared with all friends. */

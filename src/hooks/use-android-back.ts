@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { BackHandler, Platform } from 'react-native';
 
 /** Consumes Android's back action for as long as the caller is mounted. */
 export function useAndroidBack(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useLatestCallback(onBack);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -19,5 +20,5 @@ export function useAndroidBack(onBack: () => void): void {
     );
 
     return () => subscription.remove();
-  }, []);
+  }, [handleBack]);
 }

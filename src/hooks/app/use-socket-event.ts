@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { ServerEvents } from '@/services/socket/socket-events';
 
@@ -10,10 +11,7 @@ export function useSocketEvent<Event extends keyof ServerEvents>(
   listener: (payload: ServerEvents[Event]) => void,
 ): void {
   const { socket } = useAccount();
-  const handleEvent = useEffectEvent(listener);
+  const handleEvent = useLatestCallback(listener);
 
-  useEffect(
-    () => socket.on(event, (payload) => handleEvent(payload)),
-    [event, socket],
-  );
+  useEffect(() => socket.on(event, handleEvent), [event, socket, handleEvent]);
 }

@@ -56,13 +56,20 @@ export function useTimelineScroll(rows: TimelineRow[]): TimelineScroll {
       return;
     }
 
-    void listRef.current?.scrollToIndex({
-      index: targetIndex,
-      viewPosition: 0.5,
+    // When a page arrives while the list is at its end, FlashList scrolls to the end in
+    // the next frame. This callback is registered after that one, so it takes precedence.
+    const frame = requestAnimationFrame(() => {
+      void listRef.current?.scrollToIndex({
+        index: targetIndex,
+        viewPosition: 0.5,
+      });
     });
     const timer = setTimeout(() => setTarget(null), HIGHLIGHT_DURATION_MS);
 
-    return () => clearTimeout(timer);
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [target, targetIndex]);
 
   const updatePosition = useCallback(() => {

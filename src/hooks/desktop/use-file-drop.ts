@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { PickedMedia } from '@/platform/media';
 
@@ -10,7 +11,7 @@ export function useFileDrop(
   isEnabled: boolean,
 ): void {
   const desktopWindow = useDesktopWindow();
-  const handleFiles = useEffectEvent(onFiles);
+  const handleFiles = useLatestCallback(onFiles);
 
   useEffect(() => {
     if (!isEnabled) {
@@ -18,5 +19,5 @@ export function useFileDrop(
     }
 
     return desktopWindow?.addFileHandler((media) => handleFiles(media));
-  }, [desktopWindow, isEnabled]);
+  }, [desktopWindow, isEnabled, handleFiles]);
 }

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { type ShortcutName, SHORTCUTS } from '@/config/shortcuts';
 
@@ -11,7 +12,8 @@ export function useShortcut(
   isEnabled = true,
 ): void {
   const desktopWindow = useDesktopWindow();
-  const handlePress = useEffectEvent(onPress);
+  // React 19.2 does not update a `useEffectEvent` callback inside a `memo` component.
+  const handlePress = useLatestCallback(onPress);
 
   useEffect(() => {
     if (!isEnabled) {
@@ -22,5 +24,5 @@ export function useShortcut(
       keys: SHORTCUTS[name],
       run: () => handlePress(),
     });
-  }, [desktopWindow, isEnabled, name]);
+  }, [desktopWindow, isEnabled, name, handlePress]);
 }

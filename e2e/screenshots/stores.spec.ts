@@ -15,7 +15,6 @@ import {
   checkOutProduct,
   fillAddress,
   openCafe,
-  pickPhotos,
   pressMatchingButton,
   pressPay,
 } from '../support/stores';

@@ -51,9 +51,11 @@ export function ProductForm({ product }: { product?: Product }): ReactElement {
         </View>
       </View>
       <FormField
+        {...form.getFieldProps('description')}
         multiline
-        name="description"
-        ref={form.getFieldProps('description').ref}
+        returnKeyType="default"
+        submitBehavior="newline"
+        onSubmitEditing={undefined}
         label={t('myStore.product.description')}
       />
       <ListGroup>

@@ -149,6 +149,7 @@ it('warns that a retry of an earlier day moved no money now', async () => {
     errorResponse(500, 'internal_error'),
   );
   await sendForty();
+  await screen.findByText(/We couldn't confirm this/);
   app.api.on('POST', '/wallet/transfers', () =>
     buildTransaction({ createdAt: '2020-03-03T12:00:00Z' }),
   );
